@@ -1,0 +1,65 @@
+import type { GoalProgress } from './goal';
+import { type Centavos, ZERO_CENTAVOS } from './money';
+import type { OfferBreakdown } from './offer';
+import { isRateAtLeast, type Rate } from './rate';
+import { METRES_PER_KM, MS_PER_HOUR } from './units';
+
+export type Verdict = 'green' | 'red';
+
+export interface Thresholds {
+  minNetPerKm: Centavos;
+  /** A floor under the required rate, which otherwise drops to zero once the goal is reached. */
+  minNetPerHour: Centavos;
+  minNet: Centavos;
+}
+
+export const DEFAULT_THRESHOLDS: Thresholds = {
+  minNetPerKm: ZERO_CENTAVOS,
+  minNetPerHour: ZERO_CENTAVOS,
+  minNet: ZERO_CENTAVOS,
+};
+
+export type RedReason = 'losesMoney' | 'belowHourlyRate' | 'belowMinPerKm' | 'belowMinNet';
+export type GreenReason = 'meetsHourlyRate' | 'goalAlreadyReached';
+
+export interface Judgement {
+  offer: OfferBreakdown;
+  verdict: Verdict;
+  reason: RedReason | GreenReason;
+  /** The hourly rate that the offer had to meet, floor included. */
+  requiredRate: Rate;
+  thresholds: Thresholds;
+  completesGoal: boolean;
+}
+
+export function judgeOffer(
+  offer: OfferBreakdown,
+  progress: Pick<GoalProgress, 'remaining' | 'requiredRate'>,
+  thresholds: Thresholds,
+): Judgement {
+  const requiredRate = applyHourlyFloor(progress.requiredRate, thresholds);
+  const redReason = findRedReason(offer, requiredRate, thresholds);
+  const greenReason = requiredRate.amount > 0 ? 'meetsHourlyRate' : 'goalAlreadyReached';
+  return {
+    offer,
+    verdict: redReason ? 'red' : 'green',
+    reason: redReason ?? greenReason,
+    requiredRate,
+    thresholds,
+    completesGoal: progress.remaining > 0 && offer.net >= progress.remaining,
+  };
+}
+
+export function applyHourlyFloor(requiredRate: Rate, thresholds: Thresholds): Rate {
+  const floor = { amount: thresholds.minNetPerHour, quantity: MS_PER_HOUR };
+  return isRateAtLeast(requiredRate, floor) ? requiredRate : floor;
+}
+
+function findRedReason(offer: OfferBreakdown, requiredRate: Rate, thresholds: Thresholds): RedReason | null {
+  const minDistanceRate = { amount: thresholds.minNetPerKm, quantity: METRES_PER_KM };
+  if (offer.net < 0) return 'losesMoney';
+  if (!isRateAtLeast(offer.timeRate, requiredRate)) return 'belowHourlyRate';
+  if (!isRateAtLeast(offer.distanceRate, minDistanceRate)) return 'belowMinPerKm';
+  if (offer.net < thresholds.minNet) return 'belowMinNet';
+  return null;
+}

@@ -1,4 +1,5 @@
 import type { NumberRange } from '../domain/countries';
+import type { Offer } from '../domain/offer';
 import type { Verdict } from '../domain/verdict';
 
 /** `unsupported` means that the phone cannot grant it (Android Go). */
@@ -14,6 +15,7 @@ export const CAPTURE_SIGNAL_CODES = ['unreadable', 'paused', 'stopped', 'cannotS
 export interface CaptureLabels {
   took: string;
   skip: string;
+  retry: string;
   pause: string;
   stop: string;
   saving: string;
@@ -74,8 +76,8 @@ export interface OfferReader {
   /** Releases capture, bubble and notifications without emitting a signal. Idempotent. */
   stopCapture(): void;
   showStatus(status: SessionStatus): void;
-  /** Answers the latest `offer` event. */
-  showOffer(content: OfferContent): void;
+  /** Answers the event that carried `offer`. If a newer card has appeared since, `closed` follows at once. */
+  showOffer(offer: Offer, content: OfferContent): void;
   /** Answers an `offer` event that could not be judged. */
   showUnreadable(): void;
   /** Answers a `took` signal, after the trip's transaction has committed or failed. */

@@ -73,5 +73,6 @@ export const BACKUP_ENDPOINTS = {
     requiresSession: true,
     request: BackupPush,
     response: BackupReceipt,
+    maxRequestBytes: BACKUP_LIMITS.maxRequestBytes,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -9,6 +9,8 @@ export interface Endpoint {
   /** The JSON body of a POST, and the query string of any other method. */
   request: type.Any;
   response: type.Any;
+  /** Replaces the server's default limit on the size of the body. */
+  maxRequestBytes?: number;
 }
 
 /** What the client sends. */

@@ -15,7 +15,6 @@ export interface NumberRange {
 export interface Country {
   currency: 'MXN' | 'ARS';
   decimalSeparator: '.' | ',';
-  groupSeparator: '.' | ',';
   /** The list separator that Excel expects under the country's regional settings. */
   csvDelimiter: ',' | ';';
   fuelTypes: readonly FuelType[];
@@ -31,7 +30,6 @@ export const COUNTRIES: Record<CountryCode, Country> = {
   MX: {
     currency: 'MXN',
     decimalSeparator: '.',
-    groupSeparator: ',',
     csvDelimiter: ',',
     fuelTypes: ['regular', 'premium', 'diesel'],
     maxAmountPesos: 100_000,
@@ -46,7 +44,6 @@ export const COUNTRIES: Record<CountryCode, Country> = {
   AR: {
     currency: 'ARS',
     decimalSeparator: ',',
-    groupSeparator: '.',
     csvDelimiter: ';',
     fuelTypes: ['regular', 'premium', 'diesel', 'gnc'],
     maxAmountPesos: 10_000_000,

@@ -22,3 +22,9 @@ export function findDayPrompt(progress: GoalProgress, thresholds: Thresholds): D
   const canExtend = plan.plannedHours < PLANNED_HOURS_RANGE.max;
   return isLastHour && isBehindPlan && canExtend ? 'extendHours' : null;
 }
+
+/** Counts from the time already driven, rounded up to a half hour, once that exceeds the plan. */
+export function getExtendedHours({ plan, capturedMs }: GoalProgress, extraHours: number): number {
+  const capturedHours = Math.ceil((2 * capturedMs) / MS_PER_HOUR) / 2;
+  return Math.min(PLANNED_HOURS_RANGE.max, Math.max(plan.plannedHours, capturedHours) + extraHours);
+}

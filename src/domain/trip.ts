@@ -1,5 +1,5 @@
 import type { LocalDate } from './local-date';
-import { type Centavos, subtractMoney, sumMoney, ZERO_CENTAVOS } from './money';
+import { type Centavos, roundToCentavos, subtractMoney, sumMoney, ZERO_CENTAVOS } from './money';
 import type { Verdict } from './verdict';
 
 /** Holds no platform, address, note or other text. */
@@ -47,4 +47,18 @@ export function getTripOutcome(trip: Trip): TripOutcome {
   const paidFare = trip.finalFare ?? subtractMoney(fare, withheld);
   const net = subtractMoney(sumMoney([paidFare, trip.tip]), fuelCost);
   return { paidFare, tip: trip.tip, fuelCost, net, distanceMetres, durationMin };
+}
+
+export type TripCorrection = Partial<
+  Pick<Trip, 'fare' | 'finalFare' | 'tip' | 'distanceMetres' | 'durationMin'>
+>;
+
+/** Scales fuel and withholding at the trip's own rates, whatever the settings are now. */
+export function correctTrip(trip: Trip, correction: TripCorrection): Trip {
+  const corrected = { ...trip, ...correction };
+  return {
+    ...corrected,
+    withheld: roundToCentavos((trip.withheld * corrected.fare) / trip.fare),
+    fuelCost: roundToCentavos((trip.fuelCost * corrected.distanceMetres) / trip.distanceMetres),
+  };
 }

@@ -1,0 +1,16 @@
+import type { Clock } from './clock';
+import type { Database } from './database';
+import type { Device } from './device';
+import type { FileExporter } from './file-exporter';
+import type { OfferReader } from './offer-reader';
+import type { SecretStore } from './secret-store';
+
+/** Everything that the services need from outside. The entry point supplies it. */
+export interface Ports {
+  clock: Clock;
+  database: Database;
+  device: Device;
+  fileExporter: FileExporter;
+  offerReader: OfferReader;
+  secretStore: SecretStore;
+}

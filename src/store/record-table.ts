@@ -1,0 +1,74 @@
+import type { DateRange, LocalDate } from '../domain/local-date';
+import type { Clock } from '../ports/clock';
+import type { Connection } from './connection';
+import { createStampedTable, type SqlRecord } from './stamped-table';
+import type { TableDefinition } from './table-definitions';
+
+export interface RecordTable<Row> {
+  findRecord(key: string): Row | null;
+  saveRecord(row: Row): void;
+  deleteRecord(key: string): void;
+}
+
+function createRecordTable<Row extends SqlRecord<Row>>(
+  connection: Connection,
+  clock: Clock,
+  definition: TableDefinition<Row>,
+) {
+  const { keyColumn, getUnit } = definition;
+  const { selectRows, getChangedAt, writeRow, writeTombstone } = createStampedTable(connection, definition);
+
+  const findRecord = (key: string) => selectRows(`WHERE ${keyColumn} = ?`, [key])[0] ?? null;
+
+  // An edit must outrank the version that it replaces, even after the wall clock moved back.
+  const createStamp = (key: string) => Math.max(clock.getEpochMs(), getChangedAt(key) + 1);
+
+  function markUnitChanged(row: Row): void {
+    connection.execute(
+      'INSERT INTO changedUnits VALUES (?, 1) ON CONFLICT (unit) DO UPDATE SET changeCount = changeCount + 1',
+      [getUnit(row)],
+    );
+  }
+
+  function saveRecord(row: Row): void {
+    connection.runTransaction(() => {
+      const key = String(row[keyColumn]);
+      const previousRow = findRecord(key);
+      writeRow(row, createStamp(key));
+      markUnitChanged(row);
+      if (previousRow && getUnit(previousRow) !== getUnit(row)) markUnitChanged(previousRow);
+    });
+  }
+
+  function deleteRecord(key: string): void {
+    const row = findRecord(key);
+    if (!row) return;
+    connection.runTransaction(() => {
+      writeTombstone(key, getUnit(row), createStamp(key));
+      markUnitChanged(row);
+    });
+  }
+
+  return { selectRows, findRecord, saveRecord, deleteRecord };
+}
+
+export function createSettingsTable<Row extends SqlRecord<Row>>(
+  connection: Connection,
+  clock: Clock,
+  definition: TableDefinition<Row>,
+) {
+  const { selectRows, ...table } = createRecordTable(connection, clock, definition);
+  return { ...table, listRecords: () => selectRows(`ORDER BY ${definition.keyColumn}`) };
+}
+
+export function createDatedTable<Row extends SqlRecord<Row> & { date: LocalDate }>(
+  connection: Connection,
+  clock: Clock,
+  definition: TableDefinition<Row>,
+) {
+  const { selectRows, ...table } = createRecordTable(connection, clock, definition);
+  return {
+    ...table,
+    listRecords: ({ from, to }: DateRange) => selectRows('WHERE date BETWEEN ? AND ?', [from, to]),
+  };
+}

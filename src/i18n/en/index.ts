@@ -1,0 +1,24 @@
+import type { Messages } from '../es';
+import { account } from './account';
+import { books } from './books';
+import { bubble } from './bubble';
+import { common } from './common';
+import { fuel } from './fuel';
+import { history } from './history';
+import { input } from './input';
+import { onboarding } from './onboarding';
+import { settings } from './settings';
+import { today } from './today';
+
+export const english: Messages = {
+  account,
+  books,
+  bubble,
+  common,
+  fuel,
+  history,
+  input,
+  onboarding,
+  settings,
+  today,
+};

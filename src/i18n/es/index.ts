@@ -1,0 +1,15 @@
+import { account } from './account';
+import { books } from './books';
+import { bubble } from './bubble';
+import { common } from './common';
+import { fuel } from './fuel';
+import { history } from './history';
+import { input } from './input';
+import { onboarding } from './onboarding';
+import { settings } from './settings';
+import { today } from './today';
+
+export const spanish = { account, books, bubble, common, fuel, history, input, onboarding, settings, today };
+
+/** The Spanish catalogue defines the shape that every language must have. */
+export type Messages = typeof spanish;

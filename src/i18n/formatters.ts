@@ -1,0 +1,64 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { parseISO } from 'date-fns/parseISO';
+import { COUNTRIES, type CountryCode, type Language } from '../domain/countries';
+import type { LocalDate } from '../domain/local-date';
+import { CENTAVOS_PER_PESO, type Centavos, subtractMoney, toPesos, ZERO_CENTAVOS } from '../domain/money';
+import { MS_PER_MINUTE, toKm } from '../domain/units';
+
+const DATE_LOCALES = { es, en: enUS };
+
+const DATE_PATTERNS = {
+  es: {
+    long: "EEEE d 'de' MMMM",
+    weekday: 'EEE d MMM',
+    short: 'd MMM',
+    withYear: 'd MMM y',
+    month: 'MMMM y',
+  },
+  en: { long: 'EEEE, MMMM d', weekday: 'EEE, MMM d', short: 'MMM d', withYear: 'MMM d, y', month: 'MMMM y' },
+};
+
+export type DateStyle = keyof (typeof DATE_PATTERNS)[Language];
+
+/** Numbers follow the country and dates follow the language. */
+export function createFormatters(language: Language, country: CountryCode) {
+  const locale = `es-${country}`;
+  const { currency, decimalSeparator } = COUNTRIES[country];
+  const createMoneyFormat = (digits: number) =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  const wholePesosFormat = createMoneyFormat(0);
+  const centavosFormat = createMoneyFormat(2);
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const distanceFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+
+  function formatMoney(amount: Centavos): string {
+    return (amount % CENTAVOS_PER_PESO === 0 ? wholePesosFormat : centavosFormat).format(toPesos(amount));
+  }
+
+  function formatDuration(durationMs: number): string {
+    const totalMinutes = Math.round(durationMs / MS_PER_MINUTE);
+    const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+    if (hours === 0) return `${minutes} min`;
+    return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  }
+
+  return {
+    formatMoney,
+    formatDeduction: (amount: Centavos) => formatMoney(subtractMoney(ZERO_CENTAVOS, amount)),
+    formatNumber: (value: number) => numberFormat.format(value),
+    formatDistance: (metres: number) => `${distanceFormat.format(toKm(metres))} km`,
+    formatDuration,
+    /** Text for a form field, which the input parsers read back to the same value. */
+    formatFieldValue: (value: number) => String(value).replace('.', decimalSeparator),
+    formatDate: (date: LocalDate, style: DateStyle) =>
+      format(parseISO(date), DATE_PATTERNS[language][style], { locale: DATE_LOCALES[language] }),
+    formatTime: (epochMs: number) => format(epochMs, 'HH:mm'),
+  };
+}

@@ -1,0 +1,99 @@
+import { type Day, summarizeDay } from '../../domain/day';
+import type { DayPlan } from '../../domain/day-plan';
+import type { LocalDate } from '../../domain/local-date';
+import type { Centavos } from '../../domain/money';
+import type { Ports } from '../../ports/ports';
+import type { Store } from '../../store/store';
+import type { SettingsService } from '../settings';
+import type { DayService } from './days';
+
+type Dependencies = Pick<Ports, 'clock'> & { store: Store; settings: SettingsService; days: DayService };
+
+export type PlanInput = Pick<DayPlan, 'date' | 'goalNet' | 'plannedHours' | 'vehicleType'>;
+export type DayActuals = Pick<DayPlan, 'actualPayout' | 'actualDistanceMetres'>;
+
+const OPEN_DAY = { actualPayout: null, actualDistanceMetres: null, closedAt: null };
+
+export function createPlanService({ store, clock, settings, days }: Dependencies) {
+  const followsSettings = (plan: DayPlan) => plan.closedAt === null && plan.date === days.getCurrentDate();
+
+  /** The current day takes the current fuel rate; a past or closed day keeps its own. */
+  function getEffectivePlan(date: LocalDate): DayPlan {
+    const plan = store.plans.findRecord(date);
+    if (!plan) throw new Error(`No plan exists for date ${date}`);
+    return followsSettings(plan) ? { ...plan, ...settings.findFuelRate(plan.vehicleType) } : plan;
+  }
+
+  /** The fixed cost that saving a plan for `date` would apply. */
+  function getFixedCost(date: LocalDate): Centavos {
+    const plan = store.plans.findRecord(date);
+    return plan && !followsSettings(plan) ? plan.fixedCost : settings.getPreferences().fixedCost;
+  }
+
+  /** Requires `settings.findFuelRate(input.vehicleType)` to be set. */
+  function savePlan(input: PlanInput): void {
+    const { date, vehicleType } = input;
+    const previousPlan = store.plans.findRecord(date);
+    const fuelRate =
+      previousPlan?.vehicleType === vehicleType ? getEffectivePlan(date) : settings.findFuelRate(vehicleType);
+    if (!fuelRate) throw new Error(`No fuel rate exists for vehicleType ${vehicleType}`);
+    const { kmPerLitre, pricePerLitre } = fuelRate;
+
+    store.runTransaction(() => {
+      const fixedCost = getFixedCost(date);
+      store.plans.saveRecord({
+        ...OPEN_DAY,
+        ...previousPlan,
+        ...input,
+        kmPerLitre,
+        pricePerLitre,
+        fixedCost,
+      });
+      if (date === days.getCurrentDate()) settings.savePreferences({ vehicleType });
+    });
+  }
+
+  /** Stores the rate that the day's trips use, so that closing the day tomorrow prices its distance alike. */
+  function saveEffectiveFuelRate(date: LocalDate): void {
+    const storedPlan = store.plans.findRecord(date);
+    const plan = getEffectivePlan(date);
+    if (plan.kmPerLitre !== storedPlan?.kmPerLitre || plan.pricePerLitre !== storedPlan.pricePerLitre) {
+      store.plans.saveRecord(plan);
+    }
+  }
+
+  /** Applies to the current day, if it is open, and to the days planned later. */
+  function saveDrivingCosts(costs: { fixedCost: Centavos; withheldPercent: number }): void {
+    store.runTransaction(() => {
+      settings.savePreferences(costs);
+      const plan = store.plans.findRecord(days.getCurrentDate());
+      if (plan && followsSettings(plan)) store.plans.saveRecord({ ...plan, fixedCost: costs.fixedCost });
+    });
+  }
+
+  function createClosedPlan(date: LocalDate, actuals: DayActuals): DayPlan {
+    return { ...getEffectivePlan(date), ...actuals, closedAt: clock.getEpochMs() };
+  }
+
+  function previewClosedDay(date: LocalDate, actuals: DayActuals): Day {
+    return summarizeDay(
+      { ...days.getDay(date), plan: createClosedPlan(date, actuals) },
+      days.getCurrentDate(),
+    );
+  }
+
+  return {
+    getEffectivePlan,
+    getFixedCost,
+    savePlan,
+    saveEffectiveFuelRate,
+    saveDrivingCosts,
+    previewClosedDay,
+    closePlan: (date: LocalDate, actuals: DayActuals) =>
+      store.plans.saveRecord(createClosedPlan(date, actuals)),
+    /** Clears the typed payout and distance, which would otherwise hide every later trip. */
+    reopenPlan: (date: LocalDate) => store.plans.saveRecord({ ...getEffectivePlan(date), ...OPEN_DAY }),
+  };
+}
+
+export type PlanService = ReturnType<typeof createPlanService>;

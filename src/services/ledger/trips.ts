@@ -1,0 +1,86 @@
+import type { GoalProgress } from '../../domain/goal';
+import type { LocalDate } from '../../domain/local-date';
+import { ZERO_CENTAVOS } from '../../domain/money';
+import { calculateOffer, type OfferTotals } from '../../domain/offer';
+import { correctTrip, type Trip, type TripCorrection } from '../../domain/trip';
+import { type Judgement, judgeOffer } from '../../domain/verdict';
+import type { Ports } from '../../ports/ports';
+import type { Store } from '../../store/store';
+import type { SettingsService } from '../settings';
+import type { DayService } from './days';
+import type { PlanService } from './plans';
+import { deleteWithUndo, saveWithUndo, type Undo } from './undo';
+
+type Dependencies = Pick<Ports, 'clock' | 'device'> & {
+  store: Store;
+  settings: SettingsService;
+  days: DayService;
+  plans: PlanService;
+};
+
+export interface JudgedOffer extends Judgement {
+  /** Becomes the trip's id, so that recording the offer twice stores one trip. */
+  id: string;
+  date: LocalDate;
+  /** Epoch ms. */
+  judgedAt: number;
+}
+
+export function createTripService({ store, clock, device, settings, days, plans }: Dependencies) {
+  function getProgress(date: LocalDate): GoalProgress {
+    const { progress } = days.getDay(date);
+    if (!progress) throw new Error(`No plan exists for date ${date}`);
+    return progress;
+  }
+
+  /** Requires a plan for `date`. Stores nothing. */
+  function judgeTrip(date: LocalDate, totals: OfferTotals): JudgedOffer {
+    const { withheldPercent, thresholds } = settings.getPreferences();
+    const offer = calculateOffer(totals, plans.getEffectivePlan(date), withheldPercent);
+    const judgement = judgeOffer(offer, getProgress(date), thresholds);
+    return { ...judgement, id: device.createUuid(), date, judgedAt: clock.getEpochMs() };
+  }
+
+  function recordTrip({ id, date, judgedAt, verdict, offer }: JudgedOffer): Undo {
+    const trip: Trip = {
+      id,
+      date,
+      fare: offer.fare,
+      withheld: offer.withheld,
+      finalFare: null,
+      tip: ZERO_CENTAVOS,
+      distanceMetres: offer.distanceMetres,
+      durationMin: offer.durationMin,
+      fuelCost: offer.fuelCost,
+      remainingAfter: ZERO_CENTAVOS,
+      verdict,
+      createdAt: judgedAt,
+      cancelledAt: null,
+    };
+    return store.runTransaction(() => {
+      plans.saveEffectiveFuelRate(date);
+      const undo = saveWithUndo(store.trips, trip);
+      // The remaining amount depends on the day's fuel method, so it is read from the day that holds the trip.
+      store.trips.saveRecord({ ...trip, remainingAfter: getProgress(date).remaining });
+      return undo;
+    });
+  }
+
+  return {
+    judgeTrip,
+    recordTrip,
+    findTrip: store.trips.findRecord,
+    correctTrip: (trip: Trip, correction: TripCorrection) =>
+      saveWithUndo(store.trips, correctTrip(trip, correction)),
+    /** A final fare and a cancellation fee share `finalFare`, so either change clears it. */
+    setTripCancelled: (trip: Trip, isCancelled: boolean) =>
+      saveWithUndo(store.trips, {
+        ...trip,
+        finalFare: null,
+        cancelledAt: isCancelled ? clock.getEpochMs() : null,
+      }),
+    deleteTrip: (id: string) => deleteWithUndo(store.trips, id),
+  };
+}
+
+export type TripService = ReturnType<typeof createTripService>;

@@ -1,0 +1,51 @@
+import type { Ports } from '../ports/ports';
+import { openStore } from '../store/store';
+import { createEntitlementService } from './entitlement/entitlement';
+import { createDayService } from './ledger/days';
+import { createExpenseService } from './ledger/expenses';
+import { createPlanService } from './ledger/plans';
+import { createPromptService } from './ledger/prompts';
+import { createTripService } from './ledger/trips';
+import { startEventDispatcher } from './session/event-dispatcher';
+import { createOfferQueue } from './session/offer-queue';
+import { createSessionLog } from './session/session-log';
+import { createSessionNotices } from './session/session-notices';
+import { createSessionRunner } from './session/session-runner';
+import { createSettingsService } from './settings';
+
+/** Reads are synchronous. A write returns after its commit, and throws if nothing was saved. */
+export function startServices(ports: Ports) {
+  const store = openStore(ports.database, ports.clock);
+  const settings = createSettingsService({ ...ports, store });
+  const common = { ...ports, store, settings };
+
+  const sessionLog = createSessionLog(common);
+  const days = createDayService({ ...common, sessionLog });
+  const plans = createPlanService({ ...common, days });
+  const trips = createTripService({ ...common, days, plans });
+  const expenses = createExpenseService({ ...common, days });
+  const prompts = createPromptService(common);
+
+  const entitlement = createEntitlementService(common);
+
+  const offers = createOfferQueue({ store, trips });
+  const notices = createSessionNotices(store.changes);
+  const session = createSessionRunner({ ...common, days, plans, entitlement, sessionLog, offers, notices });
+  startEventDispatcher({ ...common, days, trips, session, sessionLog, offers, notices });
+
+  return {
+    changes: store.changes,
+    settings,
+    days,
+    plans,
+    trips,
+    expenses,
+    prompts,
+    entitlement,
+    offers,
+    notices,
+    session,
+  };
+}
+
+export type Services = ReturnType<typeof startServices>;

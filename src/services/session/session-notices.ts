@@ -1,0 +1,26 @@
+import type { ChangeNotifier } from '../../store/change-notifier';
+
+/** Something that happened out of the driver's sight, which Today reports. */
+export type SessionNotice = 'notificationsDenied' | 'cannotSee' | 'processKilled' | 'saveFailed';
+
+export function createSessionNotices(changes: ChangeNotifier) {
+  const notices = new Set<SessionNotice>();
+
+  return {
+    listNotices: () => [...notices],
+    addNotice(notice: SessionNotice): void {
+      if (notices.has(notice)) return;
+      notices.add(notice);
+      changes.notifyListeners();
+    },
+    dismissNotice(notice: SessionNotice): void {
+      if (notices.delete(notice)) changes.notifyListeners();
+    },
+    clearNotices(): void {
+      notices.clear();
+      changes.notifyListeners();
+    },
+  };
+}
+
+export type SessionNotices = ReturnType<typeof createSessionNotices>;

@@ -1,0 +1,56 @@
+import { fail } from '../../../src/domain/result';
+import { createLocalAccounts } from './local-accounts';
+import { createLocalBackups } from './local-backups';
+import { createLocalBilling, type PaymentOutcome, settlePayments } from './local-billing';
+import type { LocalContext, LocalServerState } from './local-state';
+
+interface LocalServerOptions {
+  clock: LocalContext['clock'];
+  /** Takes the place of the e-mail that carries the sign-in code. */
+  deliverCode?: (email: string, code: string) => void;
+  initialState?: LocalServerState | null;
+  /** Called after every call that reached the server. */
+  saveState?: (state: LocalServerState) => void;
+}
+
+/** The `Accounts`, `Billing` and `Backups` ports in memory, for Node and the browser. Phones can share one. */
+export function createLocalServer({ clock, deliverCode, initialState, saveState }: LocalServerOptions) {
+  const state = initialState ?? { codesByEmail: {}, accountsByEmail: {} };
+  let isOffline = false;
+
+  const context: LocalContext = {
+    state,
+    clock,
+    async handleCall(handler) {
+      if (isOffline) return fail('unreachable');
+      const reply = handler();
+      saveState?.(state);
+      return reply;
+    },
+    handleSessionCall: (token, handler) =>
+      context.handleCall(() => {
+        for (const [email, account] of Object.entries(state.accountsByEmail)) {
+          if (account.tokens.includes(token)) return handler(account, email);
+        }
+        return fail('unauthorized');
+      }),
+  };
+
+  return {
+    state,
+    ports: {
+      accounts: createLocalAccounts(context, deliverCode),
+      billing: createLocalBilling(context),
+      backups: createLocalBackups(context),
+    },
+    setOffline(value: boolean) {
+      isOffline = value;
+    },
+    settlePayments(outcome: PaymentOutcome) {
+      settlePayments(context, outcome);
+      saveState?.(state);
+    },
+  };
+}
+
+export type LocalServer = ReturnType<typeof createLocalServer>;

@@ -1,0 +1,42 @@
+import type { BackupUnit } from '../../../contract/backups';
+import type { SubscriptionStatus } from '../../../contract/subscriptions';
+import type { CountryCode } from '../../../src/domain/countries';
+import type { Result } from '../../../src/domain/result';
+import type { Clock } from '../../../src/ports/clock';
+import type { ServerFailure, ServerResult } from '../../../src/ports/server-result';
+
+export interface LocalAccount {
+  userId: string;
+  tokens: string[];
+  trialDates: string[];
+  subscription: SubscriptionStatus;
+  backup: {
+    country: CountryCode | null;
+    savedAt: number | null;
+    revision: number;
+    /** In revision order. */
+    units: (BackupUnit & { revision: number })[];
+  };
+}
+
+/** Survives `JSON.stringify`. */
+export interface LocalServerState {
+  codesByEmail: Record<string, { code: string; expiresAt: number; guessCount: number }>;
+  accountsByEmail: Record<string, LocalAccount>;
+}
+
+export type LocalReply<Value> = Result<Value, ServerFailure>;
+
+export interface LocalContext {
+  state: LocalServerState;
+  clock: Pick<Clock, 'getEpochMs'>;
+  handleCall<Value>(handler: () => LocalReply<Value>): ServerResult<Value>;
+  handleSessionCall<Value>(
+    token: string,
+    handler: (account: LocalAccount, email: string) => LocalReply<Value>,
+  ): ServerResult<Value>;
+}
+
+export function createRandomDigits(digitCount: number): string {
+  return Array.from(crypto.getRandomValues(new Uint32Array(digitCount)), (value) => value % 10).join('');
+}

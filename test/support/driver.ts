@@ -1,9 +1,12 @@
 import type { Expense, ExpenseCategory } from '../../src/domain/expense';
-import { fromPesos } from '../../src/domain/money';
+import { fromPesos, toPesos } from '../../src/domain/money';
 import type { Offer } from '../../src/domain/offer';
 import { MS_PER_MINUTE } from '../../src/domain/units';
 import type { OfferContent } from '../../src/ports/offer-reader';
 import { startApp, type TestApp, type TestPorts } from './app';
+
+/** The date on which the manual clock starts. */
+export const START_DATE = '2027-03-01';
 
 /** Leaves 76 pesos in 25 minutes, with the vehicle and price of `completeOnboarding`. */
 export const STANDARD_OFFER: Offer = {
@@ -73,4 +76,8 @@ export function addExpense(
   const expense = { ...expenses.createDraft(), category, amount: fromPesos(pesos), ...overrides };
   expenses.saveExpense(expense);
   return expense;
+}
+
+export function getNetPesos({ days }: TestApp, date = START_DATE): number {
+  return toPesos(days.getDay(date).totals.net);
 }

@@ -37,20 +37,12 @@ export function createDayService({ store, clock, sessionLog }: Dependencies) {
     return listDays({ from: date, to: date })[0] ?? summarizeDay(createEmptyRecords(date), date);
   }
 
-  function listRecentDays(dayCount: number): Day[] {
-    const dates = store.listRecordedDates(dayCount);
-    const [from, to] = [dates.at(-1), dates[0]];
-    return from && to ? listDays({ from, to }) : [];
-  }
-
   return {
     getCurrentDate,
     getDay,
     getCurrentDay: () => getDay(getCurrentDate()),
     listDays,
-    listRecentDays,
-    /** Every date that has records, newest first. */
-    listRecordedDates: () => store.listRecordedDates(),
+    listRecordedDates: store.listRecordedDates,
   };
 }
 

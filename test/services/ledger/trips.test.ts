@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { fromPesos } from '../../../src/domain/money';
+import { getNetPesos, startCapturingApp, takeOffer } from '../../support/driver';
+
+/** The trip's fare is 100, with 10 withheld and 24 of fuel. */
+async function createFixture() {
+  const app = await startCapturingApp();
+  app.plans.saveDrivingCosts({ fixedCost: 0, withheldPercent: 10 });
+  return { app, trip: app.trips.findTrip(takeOffer(app)) };
+}
+
+test('nothing is withheld from a final fare', async () => {
+  const { app, trip } = await createFixture();
+
+  app.trips.correctTrip(trip, { finalFare: fromPesos(110) });
+
+  expect(getNetPesos(app)).toBe(86);
+});
+
+test('a tip adds in full', async () => {
+  const { app, trip } = await createFixture();
+
+  app.trips.correctTrip(trip, { tip: fromPesos(15) });
+
+  expect(getNetPesos(app)).toBe(81);
+});
+
+test('a cancelled trip counts only its fee', async () => {
+  const { app, trip } = await createFixture();
+
+  app.trips.setTripCancelled(trip, true);
+  app.trips.correctTrip(app.trips.findTrip(trip.id), { finalFare: fromPesos(18) });
+
+  expect(app.days.getCurrentDay().totals).toMatchObject({ net: 1800, tripCount: 0, distanceMetres: 0 });
+});
+
+test("a corrected distance uses the trip's own fuel price", async () => {
+  const { app, trip } = await createFixture();
+  app.settings.saveManualFuelPrice('regular', fromPesos(90));
+
+  app.trips.correctTrip(trip, { distanceMetres: 15_000 });
+
+  expect(getNetPesos(app)).toBe(60);
+});
+
+test('a later change of vehicle leaves the trip alone', async () => {
+  const { app } = await createFixture();
+
+  app.settings.saveVehicle({ type: 'car', kmPerLitre: 6, fuelType: 'regular' });
+
+  expect(getNetPesos(app)).toBe(66);
+});
+
+test('undoing a deletion restores the trip whole', async () => {
+  const { app, trip } = await createFixture();
+  const undo = app.trips.deleteTrip(trip.id);
+  expect(app.trips.findTrip(trip.id)).toBeNull();
+
+  undo();
+
+  expect(app.trips.findTrip(trip.id)).toEqual(trip);
+});

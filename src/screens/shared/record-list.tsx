@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Day } from '../../domain/day';
+import type { Expense } from '../../domain/expense';
+import type { Trip } from '../../domain/trip';
+import { listContentStyle } from '../../ui/screen-layout';
+import { SectionHeading } from '../../ui/section-heading';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { FuelMethodLine } from './fuel-method-line';
+import { ExpenseRow, TripRow } from './record-rows';
+import { useLocalization } from './use-localization';
+
+interface RecordListProps {
+  day: Day;
+  emptyMessage: string;
+  /** Scrolls with the list, above it. */
+  children: ReactNode;
+}
+
+/** A day's trips and expenses, newest first. Fills a `Screen` that has `hasOwnScroll`. */
+export function RecordList({ day, emptyMessage, children }: RecordListProps) {
+  const { common } = useLocalization().messages;
+  const records = useMemo(
+    () => [...day.trips, ...day.expenses].sort((first, second) => second.createdAt - first.createdAt),
+    [day],
+  );
+
+  return (
+    <FlashList
+      data={records}
+      keyExtractor={(record) => record.id}
+      renderItem={renderRecord}
+      contentContainerStyle={listContentStyle}
+      // Anchoring on a row would push a new notice in the header out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          <View>
+            <SectionHeading title={common.records.title} />
+            {day.totals.costs.fuel > 0 && <FuelMethodLine day={day} />}
+          </View>
+        </View>
+      }
+      ListEmptyComponent={<Text tone="secondary">{emptyMessage}</Text>}
+    />
+  );
+}
+
+function renderRecord({ item }: { item: Trip | Expense }) {
+  return 'category' in item ? <ExpenseRow expense={item} /> : <TripRow trip={item} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.xs },
+});

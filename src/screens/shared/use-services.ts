@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Services } from '../../services/services';
+import { useRequiredContext } from './use-required-context';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

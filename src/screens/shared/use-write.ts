@@ -1,0 +1,25 @@
+import type { Undo } from '../../services/ledger/undo';
+import { showErrorToast, showSuccessToast } from '../../ui/toast';
+import { useLocalization } from './use-localization';
+
+type Write = (() => Undo) | (() => void);
+
+/** The returned function runs a synchronous write, reports its outcome, and returns whether it was saved. */
+export function useWrite() {
+  const { common } = useLocalization().messages;
+
+  return function runWrite(write: Write, successMessage?: string): boolean {
+    try {
+      const undo = write();
+      const undoAction =
+        typeof undo === 'function'
+          ? { label: common.undo, onPress: () => runWrite(undo, common.undone) }
+          : undefined;
+      if (successMessage) showSuccessToast(successMessage, undoAction);
+      return true;
+    } catch {
+      showErrorToast(common.saveFailed);
+      return false;
+    }
+  };
+}

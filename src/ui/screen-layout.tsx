@@ -1,0 +1,106 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Action } from './button';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { PAGE_MARGIN, sizes, spacing } from './tokens';
+import { useColors } from './use-colors';
+
+export interface ScreenLayoutProps {
+  title: string;
+  subtitle?: string;
+  backAction?: Action;
+  /** Drawn at the end of the header. */
+  headerAction?: ReactNode;
+  /** The main action, pinned above the keyboard or the tab bar. */
+  footer?: ReactNode;
+  /** For a child that scrolls by itself. It gets no margin: see `listContentStyle`. */
+  hasOwnScroll?: boolean;
+  /** The tab bar already keeps clear of the system's navigation bar. */
+  isAboveTabBar?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenLayout({
+  footer,
+  hasOwnScroll,
+  isAboveTabBar,
+  children,
+  ...header
+}: ScreenLayoutProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
+      {/* Under edge-to-edge, Android no longer resizes the window for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Header {...header} />
+        {hasOwnScroll ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+type HeaderProps = Pick<ScreenLayoutProps, 'title' | 'subtitle' | 'backAction' | 'headerAction'>;
+
+function Header({ title, subtitle, backAction, headerAction }: HeaderProps) {
+  return (
+    <View style={[styles.header, backAction && styles.headerWithBack]}>
+      {backAction && <IconButton icon={ArrowLeft} {...backAction} />}
+      <View style={styles.fill}>
+        <Text role="heading" variant={backAction || subtitle ? 'heading' : 'title'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {headerAction}
+    </View>
+  );
+}
+
+/** The `contentContainerStyle` of a list that fills a screen. */
+export const listContentStyle = {
+  paddingHorizontal: PAGE_MARGIN,
+  paddingTop: spacing.xs,
+  paddingBottom: spacing.lg,
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    minHeight: sizes.target + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingLeft: PAGE_MARGIN,
+  },
+  headerWithBack: { paddingLeft: spacing.xs },
+  content: { ...listContentStyle, gap: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { ListRow } from './list-row';
+import { spacing } from './tokens';
+import { useColors } from './use-colors';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: LucideIcon;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the switch, since Android's own is too small a target in a dashboard mount. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const colors = useColors();
+  const indicator = (
+    <View style={[styles.track, { backgroundColor: value ? colors.action : colors.secondaryText }]}>
+      <View style={[styles.thumb, value && styles.checkedThumb, { backgroundColor: colors.onAction }]} />
+    </View>
+  );
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => pressed && { backgroundColor: colors.surface }}
+    >
+      <ListRow {...rowProps} trailing={indicator} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { width: 52, padding: spacing.xs, borderRadius: 16 },
+  thumb: { width: 24, height: 24, borderRadius: 12 },
+  checkedThumb: { alignSelf: 'flex-end' },
+});

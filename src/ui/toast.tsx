@@ -1,0 +1,83 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { type Action, Button } from './button';
+import { Icon } from './icon';
+import { Text } from './text';
+import { darkColors, radii, sizes, spacing } from './tokens';
+import { PanelColorsContext } from './use-colors';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 6000;
+
+export function showSuccessToast(message: string, action?: Action): void {
+  const visibilityTime = action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  Toast.show({ type: 'success', text1: message, visibilityTime, props: { action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(message: string): void {
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (params) => <ToastBar {...params} />,
+  error: (params) => <ToastBar {...params} />,
+};
+
+/** Toasts cover the header, which keeps them clear of the main figure, the main action and the keyboard. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top} />;
+}
+
+function ToastBar({
+  type,
+  text1,
+  isVisible,
+  hide,
+  props: { action },
+}: ToastConfigParams<{ action?: Action }>) {
+  // The library only moves a hidden toast off screen, where a screen reader could still press its action.
+  if (!isVisible) return <View style={styles.placeholder} />;
+  const isError = type === 'error';
+
+  function runAction(): void {
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <PanelColorsContext value={darkColors}>
+      <View style={styles.bar}>
+        <Pressable role="status" onPress={() => hide()} style={styles.body}>
+          <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'negative' : 'positive'} />
+          <Text variant="strong" style={styles.message}>
+            {text1}
+          </Text>
+        </Pressable>
+        {action && <Button label={action.label} variant="plain" onPress={runAction} />}
+      </View>
+    </PanelColorsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { height: sizes.target },
+  bar: {
+    minHeight: sizes.target,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    marginHorizontal: spacing.sm,
+    paddingRight: spacing.sm,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: darkColors.hairline,
+    borderRadius: radii.control,
+    backgroundColor: darkColors.surface,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  message: { flex: 1 },
+});

@@ -12,5 +12,6 @@ export const androidDevice: Device = {
       if (state === 'active') listener();
     });
   },
+  openAppSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
 };

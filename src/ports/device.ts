@@ -6,6 +6,8 @@ export interface Device {
   createUuid(): string;
   /** Calls `listener` each time the app returns to the foreground. */
   addForegroundListener(listener: () => void): void;
+  /** Opens this app's page in the system settings. */
+  openAppSettings(): Promise<void>;
   /** Opens the system browser. */
   openUrl(url: string): Promise<void>;
 }

@@ -1,6 +1,8 @@
 import { fail, type Result, succeed } from '../domain/result';
+import { getLocalization } from '../i18n/localization';
 import type { Ports } from '../ports/ports';
 import { NewerDatabaseError } from '../store/migrations';
+import { getDeviceCountry, getDeviceLanguage } from './device-locale';
 import { type Services, startServices } from './services';
 
 export type LaunchFailure = 'newerDatabase' | 'unreadableDatabase';
@@ -17,6 +19,9 @@ export function createLauncher(ports: Ports) {
 
   return {
     getResult: () => result,
+    /** For the screens that cannot read the driver's preferences. */
+    getDeviceLocalization: () =>
+      getLocalization(getDeviceLanguage(ports.device), getDeviceCountry(ports.device)),
     retryLaunch,
     /** Only on the driver's confirmed request: an unreadable database is never replaced silently. */
     replaceDatabase(): LaunchResult {

@@ -6,6 +6,7 @@ import type { FuelType, Vehicle, VehicleType } from '../domain/vehicle';
 import { getLocalization } from '../i18n/localization';
 import type { Ports } from '../ports/ports';
 import type { Store } from '../store/store';
+import { getDeviceCountry, getDeviceLanguage } from './device-locale';
 
 type Dependencies = Pick<Ports, 'clock' | 'device'> & { store: Store };
 
@@ -25,11 +26,11 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
 
   /** The confirmed country, or else the one that the phone's region suggests. */
   function getCountry(): CountryCode {
-    return getPreferences().country ?? (device.getRegionCode() === 'AR' ? 'AR' : 'MX');
+    return getPreferences().country ?? getDeviceCountry(device);
   }
 
   function getLanguage(): Language {
-    return getPreferences().language ?? (device.getLanguageCode() === 'en' ? 'en' : 'es');
+    return getPreferences().language ?? getDeviceLanguage(device);
   }
 
   const isCountryLocked = () => store.listRecordedDates(1).length > 0;

@@ -69,6 +69,7 @@ export function createDatedTable<Row extends SqlRecord<Row> & { date: LocalDate 
   const { selectRows, ...table } = createRecordTable(connection, clock, definition);
   return {
     ...table,
+    findLatestRecord: () => selectRows('ORDER BY date DESC LIMIT 1')[0] ?? null,
     listRecords: ({ from, to }: DateRange) => selectRows('WHERE date BETWEEN ? AND ?', [from, to]),
   };
 }

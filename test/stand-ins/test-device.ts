@@ -28,6 +28,8 @@ export class TestDevice implements Device {
     this.foregroundListeners.push(listener);
   }
 
+  async openAppSettings() {}
+
   async openUrl(url: string) {
     this.openedUrls.push(url);
   }

@@ -83,6 +83,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
   }
 
   return {
+    findLatestPlan: store.plans.findLatestRecord,
     getEffectivePlan,
     getFixedCost,
     savePlan,

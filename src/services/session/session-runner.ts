@@ -19,7 +19,7 @@ interface SessionEntitlement {
   countDrivingDay(date: LocalDate): void;
 }
 
-type Dependencies = Pick<Ports, 'clock' | 'offerReader'> & {
+type Dependencies = Pick<Ports, 'clock' | 'device' | 'offerReader'> & {
   store: Store;
   settings: SettingsService;
   days: DayService;
@@ -135,6 +135,8 @@ export function createSessionRunner(dependencies: Dependencies) {
     getState,
     getStatus,
     findStartBlocker,
+    openOverlaySettings: () => offerReader.openOverlaySettings(),
+    openAppSettings: () => dependencies.device.openAppSettings(),
     startSession,
     pauseSession,
     stopSession,

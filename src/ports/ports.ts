@@ -1,3 +1,6 @@
+import type { Accounts } from './accounts';
+import type { Backups } from './backups';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Device } from './device';
@@ -7,6 +10,9 @@ import type { SecretStore } from './secret-store';
 
 /** Everything that the services need from outside. The entry point supplies it. */
 export interface Ports {
+  accounts: Accounts;
+  backups: Backups;
+  billing: Billing;
   clock: Clock;
   database: Database;
   device: Device;

@@ -1,5 +1,6 @@
 import type { Ports } from '../ports/ports';
 import { openStore } from '../store/store';
+import { createCsvExportService } from './csv-export';
 import { createEntitlementService } from './entitlement/entitlement';
 import { createDayService } from './ledger/days';
 import { createExpenseService } from './ledger/expenses';
@@ -25,6 +26,7 @@ export function startServices(ports: Ports) {
   const trips = createTripService({ ...common, days, plans });
   const expenses = createExpenseService({ ...common, days });
   const prompts = createPromptService(common);
+  const csvExport = createCsvExportService({ ...common, days });
 
   const entitlement = createEntitlementService(common);
 
@@ -41,6 +43,7 @@ export function startServices(ports: Ports) {
     trips,
     expenses,
     prompts,
+    csvExport,
     entitlement,
     offers,
     notices,

@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import { startServices } from '../../src/services/services';
+import { createLocalServer } from '../stand-ins/local-server/local-server';
 import { createManualClock } from '../stand-ins/manual-clock';
 import { MemoryFileExporter } from '../stand-ins/memory-file-exporter';
 import { MemorySecretStore } from '../stand-ins/memory-secret-store';
@@ -12,8 +13,10 @@ const sqlJs = await initSqlJs();
 export const createTestDatabase = (file?: Uint8Array) => createSqlJsDatabase(sqlJs, file);
 
 export function createTestPorts() {
+  const clock = createManualClock();
   return {
-    clock: createManualClock(),
+    ...createLocalServer({ clock }).ports,
+    clock,
     database: createTestDatabase(),
     device: new TestDevice(),
     fileExporter: new MemoryFileExporter(),

@@ -7,7 +7,10 @@ export function isCoveredByTrial(trialDates: readonly LocalDate[], date: LocalDa
 }
 
 export function addTrialDate(trialDates: LocalDate[], date: LocalDate): LocalDate[] {
-  return trialDates.length < TRIAL_DAY_COUNT && !trialDates.includes(date)
-    ? [...trialDates, date]
-    : trialDates;
+  return trialDates.length < TRIAL_DAY_COUNT ? mergeTrialDates(trialDates, [date]) : trialDates;
+}
+
+/** Two phones can have counted more than `TRIAL_DAY_COUNT` dates between them. */
+export function mergeTrialDates(first: readonly LocalDate[], second: readonly LocalDate[]): LocalDate[] {
+  return [...new Set([...first, ...second])].sort();
 }

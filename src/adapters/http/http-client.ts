@@ -3,7 +3,7 @@ import { ERROR_STATUSES, ErrorBody } from '../../../contract/errors';
 import { fail, succeed } from '../../domain/result';
 import type { ServerResult } from '../../ports/server-result';
 
-const DEFAULT_TIMEOUT_MS = 20_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 
 interface CallOptions {
   token?: string;

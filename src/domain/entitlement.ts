@@ -1,0 +1,71 @@
+import type { LocalDate } from './local-date';
+import { isCoveredByTrial, TRIAL_DAY_COUNT } from './trial';
+import { MS_PER_DAY } from './units';
+
+const GRACE_MS = 3 * MS_PER_DAY;
+
+export type SubscriptionState = 'none' | 'trial' | 'active' | 'grace' | 'expired';
+
+/** What the phone knows of the subscription. Instants are epoch ms. */
+export interface CachedSubscription {
+  /** As the server last reported it. */
+  paymentState: 'none' | 'checkoutOpen' | 'paymentInProcess' | 'paymentRejected' | 'active' | 'expired';
+  paidUntil: number | null;
+  willRenew: boolean;
+  /** The first status check that failed since the last one that succeeded. */
+  firstFailedCheckAt: number | null;
+}
+
+export const NO_SUBSCRIPTION: CachedSubscription = {
+  paymentState: 'none',
+  paidUntil: null,
+  willRenew: false,
+  firstFailedCheckAt: null,
+};
+
+export interface Entitlement extends CachedSubscription {
+  subscriptionState: SubscriptionState;
+  /** The end of the paid time when `active`, and of the grace when `grace`. Otherwise null. */
+  expiresAt: number | null;
+  trialDates: LocalDate[];
+  trialDaysUsed: number;
+  canStartSession: boolean;
+}
+
+type PaidAccess = Pick<Entitlement, 'subscriptionState' | 'expiresAt'>;
+
+export function deriveEntitlement(
+  subscription: CachedSubscription,
+  trialDates: LocalDate[],
+  date: LocalDate,
+  nowMs: number,
+): Entitlement {
+  const subscriptionState = getUnpaidState(trialDates, date);
+  const access = findPaidAccess(subscription, nowMs) ?? { subscriptionState, expiresAt: null };
+  return {
+    ...subscription,
+    ...access,
+    trialDates,
+    trialDaysUsed: Math.min(trialDates.length, TRIAL_DAY_COUNT),
+    canStartSession: access.subscriptionState !== 'expired',
+  };
+}
+
+function getUnpaidState(trialDates: LocalDate[], date: LocalDate): SubscriptionState {
+  if (trialDates.length === 0) return 'none';
+  return isCoveredByTrial(trialDates, date) ? 'trial' : 'expired';
+}
+
+function findPaidAccess(subscription: CachedSubscription, nowMs: number): PaidAccess | null {
+  const { paymentState, paidUntil, willRenew, firstFailedCheckAt } = subscription;
+  const isPaidOrRenewing = paymentState === 'active' || paymentState === 'paymentInProcess';
+  if (paidUntil === null || !isPaidOrRenewing) return null;
+  if (firstFailedCheckAt === null && nowMs < paidUntil) {
+    return { subscriptionState: 'active', expiresAt: paidUntil };
+  }
+
+  // Only a renewal that the phone has not heard of yet can justify access past the paid date.
+  const latestGraceEnd = willRenew ? paidUntil + GRACE_MS : paidUntil;
+  const graceEnd = Math.min((firstFailedCheckAt ?? paidUntil) + GRACE_MS, latestGraceEnd);
+  return nowMs < graceEnd ? { subscriptionState: 'grace', expiresAt: graceEnd } : null;
+}

@@ -1,5 +1,6 @@
 import type { DateRange, LocalDate } from '../domain/local-date';
 import type { Clock } from '../ports/clock';
+import { createChangedUnits } from './changed-units';
 import type { Connection } from './connection';
 import { createStampedTable, type SqlRecord } from './stamped-table';
 import type { TableDefinition } from './table-definitions';
@@ -16,6 +17,7 @@ function createRecordTable<Row extends SqlRecord<Row>>(
   definition: TableDefinition<Row>,
 ) {
   const { keyColumn, getUnit } = definition;
+  const { markUnitChanged } = createChangedUnits(connection);
   const { selectRows, getChangedAt, writeRow, writeTombstone } = createStampedTable(connection, definition);
 
   const findRecord = (key: string) => selectRows(`WHERE ${keyColumn} = ?`, [key])[0] ?? null;
@@ -23,20 +25,13 @@ function createRecordTable<Row extends SqlRecord<Row>>(
   // An edit must outrank the version that it replaces, even after the wall clock moved back.
   const createStamp = (key: string) => Math.max(clock.getEpochMs(), getChangedAt(key) + 1);
 
-  function markUnitChanged(row: Row): void {
-    connection.execute(
-      'INSERT INTO changedUnits VALUES (?, 1) ON CONFLICT (unit) DO UPDATE SET changeCount = changeCount + 1',
-      [getUnit(row)],
-    );
-  }
-
   function saveRecord(row: Row): void {
     connection.runTransaction(() => {
       const key = String(row[keyColumn]);
       const previousRow = findRecord(key);
       writeRow(row, createStamp(key));
-      markUnitChanged(row);
-      if (previousRow && getUnit(previousRow) !== getUnit(row)) markUnitChanged(previousRow);
+      markUnitChanged(getUnit(row));
+      if (previousRow && getUnit(previousRow) !== getUnit(row)) markUnitChanged(getUnit(previousRow));
     });
   }
 
@@ -45,7 +40,7 @@ function createRecordTable<Row extends SqlRecord<Row>>(
     if (!row) return;
     connection.runTransaction(() => {
       writeTombstone(key, getUnit(row), createStamp(key));
-      markUnitChanged(row);
+      markUnitChanged(getUnit(row));
     });
   }
 

@@ -40,6 +40,7 @@ export type HostCommand =
   // What the phone and the driver do. A box is [left, top, right, bottom].
   | { type: 'readFrame'; lines: string[]; boxes: number[][] }
   | { type: 'setScreenBlack'; isBlack: boolean }
+  | { type: 'setAppCoversScreen'; isCovering: boolean }
   | { type: 'lockScreen' }
   | { type: 'tapBubble'; action: BubbleAction }
   | { type: 'tapNotification'; action: 'pause' | 'stop' }

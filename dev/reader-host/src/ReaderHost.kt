@@ -13,13 +13,12 @@ import app.rinde.offerreader.core.bubble.Point
 import app.rinde.offerreader.core.bubble.Size
 import app.rinde.offerreader.core.capture.CapturePipeline
 import app.rinde.offerreader.core.capture.CaptureRequest
-import app.rinde.offerreader.core.capture.CaptureResult
 import app.rinde.offerreader.core.capture.CaptureStateMachine
 
 /** Forwards the test drive's commands to the core, as the Android shell does on a phone. */
 class ReaderHost {
     private val phone = SimulatedPhone()
-    private val capture = CaptureStateMachine()
+    private val capture = CaptureStateMachine(onStartFailure = { throw it })
 
     fun handleRequest(request: Map<*, *>): Map<String, Any?> {
         phone.scheduler.advanceTo((request["nowMs"] as Double).toLong())
@@ -37,8 +36,9 @@ class ReaderHost {
             "showOffer" -> pipeline?.showOffer(command)
             "showUnreadable" -> pipeline?.showUnreadable()
             "showSaveResult" -> pipeline?.showSaveResult(command.getString("offerId"), command.getBoolean("isSaved"))
-            "readFrame" -> pipeline?.onLinesRecognised(decodeLines(fields))
+            "readFrame" -> pipeline?.onLinesRecognized(decodeLines(fields))
             "setScreenBlack" -> pipeline?.onScreenVisibilityChange(canSee = !command.getBoolean("isBlack"))
+            "setAppCoversScreen" -> capture.onAppCoversScreen(command.getBoolean("isCovering"))
             "lockScreen" -> pipeline?.pause()
             "tapBubble" -> pipeline?.onBubbleTap(BubbleAction.valueOf(command.getString("action").uppercase()))
             "tapNotification" -> if (command.getString("action") == "pause") pipeline?.pause() else pipeline?.stop()
@@ -54,10 +54,11 @@ class ReaderHost {
             CaptureConfig(command.getObject("config")),
             SessionStatus(command.getObject("status")),
             EventSink(phone::recordEvent),
-        ) { result -> check(result == CaptureResult.STARTED) { "startCapture ended with $result" } }
+            onResult = {},
+        )
         capture.requestCapture(request, showConsentDialog = {})
         capture.onConsentGranted(startService = {})
-        capture.onServiceStarted { phone.openDevices(it.config.labels) }
+        capture.onServiceStarted(enterForeground = {}) { phone.openDevices(it.config.labels) }
     }
 
     private fun stopCapture() {

@@ -1,0 +1,74 @@
+import type { FuelPrice } from '../../domain/fuel';
+import type { Centavos } from '../../domain/money';
+import {
+  findNearestStations,
+  findStation,
+  findTypicalPrice,
+  type Station,
+} from '../../domain/stations/nearby-stations';
+import type { Position } from '../../domain/stations/position';
+import type { FuelSnapshot } from '../../domain/stations/snapshot';
+import type { FuelType } from '../../domain/vehicle';
+import type { Store } from '../../store/store';
+import type { SettingsService } from '../settings';
+
+/** The search that a chosen price came from. */
+export interface StationSearch {
+  fuelType: FuelType;
+  origin: Position;
+  /** The `fetchedAt` of the snapshot that was searched. */
+  fetchedAt: number;
+}
+
+/** Saves the price of a station or an area, and keeps it in step with later snapshots. */
+export function createPublicPrices({ store, settings }: { store: Store; settings: SettingsService }) {
+  // A device value, because a position must stay out of the backup.
+  const typicalPriceOrigins =
+    store.createDeviceValue<Partial<Record<FuelType, Position>>>('typicalPriceOrigins');
+
+  function chooseStation({ fuelType, fetchedAt }: StationSearch, { id, name, pricePerLitre }: Station): void {
+    settings.saveFuelPrice({
+      fuelType,
+      pricePerLitre,
+      source: 'public',
+      stationId: id,
+      stationName: name,
+      fetchedAt,
+    });
+  }
+
+  function chooseTypicalPrice({ fuelType, origin, fetchedAt }: StationSearch, pricePerLitre: Centavos): void {
+    store.runTransaction(() => {
+      settings.saveFuelPrice({
+        fuelType,
+        pricePerLitre,
+        source: 'public',
+        stationId: null,
+        stationName: null,
+        fetchedAt,
+      });
+      typicalPriceOrigins.setValue({ ...typicalPriceOrigins.getValue(), [fuelType]: origin });
+    });
+  }
+
+  function listPublicPrices(): FuelPrice[] {
+    return settings.listFuelPrices().filter((price) => price.source === 'public');
+  }
+
+  function findCurrentPrice({ fuelType, stationId }: FuelPrice, snapshot: FuelSnapshot): Centavos | null {
+    if (stationId !== null) return findStation(snapshot, fuelType, stationId)?.pricePerLitre ?? null;
+    const origin = typicalPriceOrigins.getValue()?.[fuelType];
+    return origin ? findTypicalPrice(findNearestStations(snapshot, fuelType, origin)) : null;
+  }
+
+  /** A price that `snapshot` lacks keeps its value and date, and so turns stale. */
+  function updatePublicPrices(snapshot: FuelSnapshot): void {
+    const { fetchedAt } = snapshot;
+    for (const price of listPublicPrices().filter((saved) => saved.fetchedAt < fetchedAt)) {
+      const pricePerLitre = findCurrentPrice(price, snapshot);
+      if (pricePerLitre !== null) settings.saveFuelPrice({ ...price, pricePerLitre, fetchedAt });
+    }
+  }
+
+  return { chooseStation, chooseTypicalPrice, listPublicPrices, updatePublicPrices };
+}

@@ -16,8 +16,16 @@ const DATE_PATTERNS = {
     short: 'd MMM',
     withYear: 'd MMM y',
     month: 'MMMM y',
+    dayName: 'EEE',
   },
-  en: { long: 'EEEE, MMMM d', weekday: 'EEE, MMM d', short: 'MMM d', withYear: 'MMM d, y', month: 'MMMM y' },
+  en: {
+    long: 'EEEE, MMMM d',
+    weekday: 'EEE, MMM d',
+    short: 'MMM d',
+    withYear: 'MMM d, y',
+    month: 'MMMM y',
+    dayName: 'EEE',
+  },
 };
 
 export type DateStyle = keyof (typeof DATE_PATTERNS)[Language];
@@ -49,16 +57,26 @@ export function createFormatters(language: Language, country: CountryCode) {
     return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
   }
 
+  /** Text for a form field, which the input parsers read back to the same value. */
+  function formatFieldValue(value: number): string {
+    return String(value).replace('.', decimalSeparator);
+  }
+
+  function formatDate(date: LocalDate, style: DateStyle): string {
+    return format(parseISO(date), DATE_PATTERNS[language][style], { locale: DATE_LOCALES[language] });
+  }
+
   return {
     formatMoney,
     formatDeduction: (amount: Centavos) => formatMoney(subtractMoney(ZERO_CENTAVOS, amount)),
     formatNumber: (value: number) => numberFormat.format(value),
     formatDistance: (metres: number) => `${distanceFormat.format(toKm(metres))} km`,
     formatDuration,
-    /** Text for a form field, which the input parsers read back to the same value. */
-    formatFieldValue: (value: number) => String(value).replace('.', decimalSeparator),
-    formatDate: (date: LocalDate, style: DateStyle) =>
-      format(parseISO(date), DATE_PATTERNS[language][style], { locale: DATE_LOCALES[language] }),
+    formatFieldValue,
+    formatMoneyField: (amount: Centavos | null) => (amount === null ? '' : formatFieldValue(toPesos(amount))),
+    formatDate,
+    formatDateTitle: (date: LocalDate, style: DateStyle) =>
+      formatDate(date, style).replace(/^./, (initial) => initial.toUpperCase()),
     formatTime: (epochMs: number) => format(epochMs, 'HH:mm'),
   };
 }

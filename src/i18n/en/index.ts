@@ -7,7 +7,9 @@ import { fuel } from './fuel';
 import { history } from './history';
 import { input } from './input';
 import { onboarding } from './onboarding';
+import { session } from './session';
 import { settings } from './settings';
+import { startup } from './startup';
 import { today } from './today';
 
 export const english: Messages = {
@@ -19,6 +21,8 @@ export const english: Messages = {
   history,
   input,
   onboarding,
+  session,
   settings,
+  startup,
   today,
 };

@@ -6,10 +6,25 @@ import { fuel } from './fuel';
 import { history } from './history';
 import { input } from './input';
 import { onboarding } from './onboarding';
+import { session } from './session';
 import { settings } from './settings';
+import { startup } from './startup';
 import { today } from './today';
 
-export const spanish = { account, books, bubble, common, fuel, history, input, onboarding, settings, today };
+export const spanish = {
+  account,
+  books,
+  bubble,
+  common,
+  fuel,
+  history,
+  input,
+  onboarding,
+  session,
+  settings,
+  startup,
+  today,
+};
 
 /** The Spanish catalogue defines the shape that every language must have. */
 export type Messages = typeof spanish;

@@ -16,6 +16,7 @@ const fuelTypes = { regular: 'Regular', premium: 'Premium', diesel: 'Diesel', gn
 const litre = { symbol: 'L', singular: 'litre', plural: 'Litres' };
 
 export const common: Messages['common'] = {
+  appName: 'Rinde',
   back: 'Back',
   cancel: 'Cancel',
   continue: 'Continue',

@@ -13,6 +13,7 @@ const expenseCategories = {
 const litre = { symbol: 'L', singular: 'litro', plural: 'Litros' };
 
 export const common = {
+  appName: 'Rinde',
   back: 'Atrás',
   cancel: 'Cancelar',
   continue: 'Continuar',

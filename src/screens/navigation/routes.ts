@@ -23,12 +23,16 @@ export type StackParamList = {
 
   AddTrip: { date: LocalDate };
   Trip: { id: string };
+  EditTrip: { id: string };
+  TripAmount: { id: string; field: 'finalFare' | 'tip' };
   Expense: { id?: string; date?: LocalDate };
   CloseDay: { date: LocalDate };
   Day: { date: LocalDate };
 
   Vehicle: { type: VehicleType };
   FuelPrice: { fuelType: FuelType };
+  Thresholds: undefined;
+  DrivingCosts: undefined;
   Privacy: undefined;
 
   SignIn: undefined;

@@ -5,6 +5,7 @@ import { getTripOutcome, type Trip } from '../../domain/trip';
 import { MS_PER_MINUTE } from '../../domain/units';
 import { ListRow } from '../../ui/list-row';
 import { EXPENSE_ICONS, VERDICT_ICONS } from './icons';
+import { joinDetails } from './join-details';
 import { useLocalization } from './use-localization';
 
 const CANCELLED_ICON = { icon: Ban, tone: 'secondary' } as const;
@@ -51,8 +52,4 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
       onPress={() => navigation.navigate('Expense', { id: expense.id })}
     />
   );
-}
-
-function joinDetails(details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
 }

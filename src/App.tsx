@@ -1,0 +1,46 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentType, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ChartProps } from './ports/chart';
+import { RootNavigator } from './screens/navigation/root-navigator';
+import { ChartContext } from './screens/shared/use-chart';
+import { LocalizationContext } from './screens/shared/use-localization';
+import { CrashScreen } from './screens/startup/crash-screen';
+import { LaunchFailureScreen } from './screens/startup/launch-failure-screen';
+import { ServicesProvider } from './screens/startup/services-provider';
+import type { Launcher } from './services/launcher';
+import { ToastHost } from './ui/toast';
+import { useAppFonts } from './ui/use-app-fonts';
+
+interface AppProps {
+  launcher: Launcher;
+  Chart: ComponentType<ChartProps>;
+}
+
+export function App({ launcher, Chart }: AppProps) {
+  const areFontsReady = useAppFonts();
+  const [launchResult, setLaunchResult] = useState(launcher.getResult);
+  if (!areFontsReady) return null;
+
+  return (
+    <SafeAreaProvider>
+      <StatusBar style="auto" />
+      {/* The failure screens cannot rely on the database, so they follow the phone's language. */}
+      <LocalizationContext value={launcher.getDeviceLocalization()}>
+        {launchResult.ok ? (
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ServicesProvider services={launchResult.value}>
+              <ChartContext value={Chart}>
+                <RootNavigator />
+              </ChartContext>
+            </ServicesProvider>
+          </ErrorBoundary>
+        ) : (
+          <LaunchFailureScreen launcher={launcher} failure={launchResult.error} onResult={setLaunchResult} />
+        )}
+      </LocalizationContext>
+      <ToastHost />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,76 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSyncExternalStore } from 'react';
+import { CloseDayScreen } from '../close-day/close-day-screen';
+import { DayScreen } from '../day/day-screen';
+import { ExpenseScreen } from '../expense/expense-screen';
+import { CountryStep } from '../onboarding/country-step';
+import { PermissionsStep } from '../onboarding/permissions-step';
+import { PrivacyScreen, PrivacyStep } from '../onboarding/privacy-screens';
+import { VehicleStep } from '../onboarding/vehicle-step';
+import { WelcomeScreen } from '../onboarding/welcome-screen';
+import { PlanDayScreen } from '../plan-day/plan-day-screen';
+import { SessionStartScreen } from '../session-start/session-start-screen';
+import { DrivingCostsScreen } from '../settings/driving-costs-screen';
+import { ThresholdsScreen } from '../settings/thresholds-screen';
+import { useServices } from '../shared/use-services';
+import { WaitingOffersScreen } from '../today/waiting-offers-screen';
+import { AddTripScreen } from '../trip/add-trip-screen';
+import { EditTripScreen } from '../trip/edit-trip-screen';
+import { TripAmountScreen } from '../trip/trip-amount-screen';
+import { TripScreen } from '../trip/trip-screen';
+import { VehicleScreen } from '../vehicle/vehicle-screen';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './tab-navigator';
+import { useNavigationTheme } from './use-navigation-theme';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+export function RootNavigator() {
+  const { changes, settings } = useServices();
+  const isOnboarded = useSyncExternalStore(changes.subscribe, settings.isOnboarded);
+  // A change of country clears only the fuel prices, so a driver who has a vehicle skips the introduction.
+  const onboardingRouteName = settings.listVehicles().length > 0 ? 'OnboardingVehicle' : 'Welcome';
+
+  return (
+    // The key discards the history when onboarding ends or starts again.
+    <NavigationContainer
+      key={String(isOnboarded)}
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        initialRouteName={isOnboarded ? 'Tabs' : onboardingRouteName}
+        screenOptions={{ headerShown: false }}
+      >
+        {isOnboarded ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="PlanDay" component={PlanDayScreen} />
+            <Stack.Screen name="SessionStart" component={SessionStartScreen} />
+            <Stack.Screen name="WaitingOffers" component={WaitingOffersScreen} />
+            <Stack.Screen name="Day" component={DayScreen} />
+            <Stack.Screen name="AddTrip" component={AddTripScreen} />
+            <Stack.Screen name="Trip" component={TripScreen} />
+            <Stack.Screen name="EditTrip" component={EditTripScreen} />
+            <Stack.Screen name="TripAmount" component={TripAmountScreen} />
+            <Stack.Screen name="Expense" component={ExpenseScreen} />
+            <Stack.Screen name="CloseDay" component={CloseDayScreen} />
+            <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
+            <Stack.Screen name="DrivingCosts" component={DrivingCostsScreen} />
+            <Stack.Screen name="Vehicle" component={VehicleScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="OnboardingPrivacy" component={PrivacyStep} />
+            <Stack.Screen name="OnboardingPermissions" component={PermissionsStep} />
+            <Stack.Screen name="OnboardingCountry" component={CountryStep} />
+            <Stack.Screen name="OnboardingVehicle" component={VehicleStep} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,85 @@
+import type { LocalDate } from '../../domain/local-date';
+import { succeed } from '../../domain/result';
+import type { VehicleType } from '../../domain/vehicle';
+import { Button } from '../../ui/button';
+import { Columns } from '../../ui/columns';
+import { Text } from '../../ui/text';
+import type { ScreenProps } from '../navigation/routes';
+import { DiscardGuard } from '../shared/discard-guard';
+import { FormChoice } from '../shared/form-choice';
+import { FormField } from '../shared/form-field';
+import { Screen } from '../shared/screen';
+import { useLocalization } from '../shared/use-localization';
+import { useParsedForm } from '../shared/use-parsed-form';
+import { useServiceData } from '../shared/use-service-data';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
+import { useVehicleOptions } from '../vehicle/use-vehicle-options';
+import { RequiredRateSign } from './required-rate-sign';
+
+export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
+  const { date } = route.params;
+  const { messages, formatDateTitle } = useLocalization();
+  const text = messages.today.plan;
+  const { plans } = useServices();
+  const runWrite = useWrite();
+  const vehicleOptions = useVehicleOptions();
+  const form = usePlanForm(date);
+  const { goalNet, plannedHours, vehicleType = 'car' } = form.values;
+  const fuelRate = useServiceData(({ settings }) => settings.findFuelRate(vehicleType), [vehicleType]);
+
+  const savePlan = form.handleSubmit((values) => {
+    if (runWrite(() => plans.savePlan({ date, ...values }))) navigation.goBack();
+  });
+  const openVehicle = () => navigation.navigate('Vehicle', { type: vehicleType });
+  const mainAction = fuelRate
+    ? { label: text.save, onPress: savePlan }
+    : { label: text.setUpVehicle[vehicleType], onPress: openVehicle };
+
+  return (
+    <Screen title={text.title} subtitle={formatDateTitle(date, 'long')} footer={<Button {...mainAction} />}>
+      <RequiredRateSign date={date} goalNet={goalNet} plannedHours={plannedHours} />
+      <Columns>
+        <FormField
+          control={form.control}
+          name="goalNet"
+          label={text.goal}
+          inputMode="decimal"
+          prefix="$"
+          selectTextOnFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('plannedHours')}
+        />
+        <FormField
+          control={form.control}
+          name="plannedHours"
+          label={text.hours}
+          inputMode="decimal"
+          suffix="h"
+          selectTextOnFocus
+        />
+      </Columns>
+      <Text variant="caption" tone="secondary">
+        {text.goalHint}
+      </Text>
+      <FormChoice control={form.control} name="vehicleType" label={text.vehicle} options={vehicleOptions} />
+      <DiscardGuard form={form} />
+    </Screen>
+  );
+}
+
+/** Starts from the plan for `date`, or else from the latest plan. */
+function usePlanForm(date: LocalDate) {
+  const { parsers, formatFieldValue, formatMoneyField } = useLocalization();
+  const plan = useServiceData(({ days, plans }) => days.getDay(date).plan ?? plans.findLatestPlan(), [date]);
+  const preferences = useServiceData(({ settings }) => settings.getPreferences(), []);
+  return useParsedForm(
+    { goalNet: parsers.goal, plannedHours: parsers.plannedHours, vehicleType: succeed<VehicleType> },
+    {
+      goalNet: formatMoneyField(plan?.goalNet ?? null),
+      plannedHours: plan ? formatFieldValue(plan.plannedHours) : '',
+      vehicleType: (plan ?? preferences).vehicleType,
+    },
+  );
+}

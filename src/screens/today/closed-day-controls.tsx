@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { DayPlan } from '../../domain/day-plan';
+import { Button } from '../../ui/button';
+import { Columns } from '../../ui/columns';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
+import { useLocalization } from '../shared/use-localization';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
+
+export function ClosedDayControls({ plan }: { plan: DayPlan }) {
+  const { navigate } = useNavigation();
+  const { common, today } = useLocalization().messages;
+  const text = today.closedDay;
+  const { plans } = useServices();
+  const runWrite = useWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const hasTypedTotals = plan.actualPayout !== null || plan.actualDistanceMetres !== null;
+
+  function reopenDay(): void {
+    setIsConfirming(false);
+    runWrite(() => plans.reopenPlan(plan.date));
+  }
+
+  return (
+    <>
+      <Columns>
+        <Button label={text.summary} onPress={() => navigate('Day', { date: plan.date })} />
+        <Button
+          label={text.reopen}
+          variant="secondary"
+          onPress={hasTypedTotals ? () => setIsConfirming(true) : reopenDay}
+        />
+      </Columns>
+      {isConfirming && (
+        <ConfirmDialog
+          {...text.confirmReopen}
+          confirmLabel={text.reopen}
+          cancelLabel={common.cancel}
+          onConfirm={reopenDay}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { Button } from '../../ui/button';
+import { Columns } from '../../ui/columns';
+import { useCaptureRequest } from '../session-start/use-capture-request';
+import { useLocalization } from '../shared/use-localization';
+import { useServiceData } from '../shared/use-service-data';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
+import { SessionStateLine } from './session-state-line';
+
+export function SessionControls({ onStopped }: { onStopped(): void }) {
+  const { navigate } = useNavigation();
+  const text = useLocalization().messages.session;
+  const { session, days } = useServices();
+  const runWrite = useWrite();
+  const captureRequest = useCaptureRequest();
+  const state = useServiceData(() => session.getState(), []);
+
+  function startSession(): void {
+    const blocker = session.findStartBlocker();
+    if (blocker === 'paywall') navigate('Paywall');
+    // Midnight can pass while Today is on screen.
+    else if (blocker === 'noPlan') navigate('PlanDay', { date: days.getCurrentDate() });
+    else navigate('SessionStart');
+  }
+
+  /** Skips the disclosure, which the driver accepted when this session started. */
+  function resumeSession(): void {
+    if (session.findStartBlocker()) startSession();
+    else captureRequest.mutate();
+  }
+
+  function stopSession(): void {
+    if (runWrite(session.stopSession)) onStopped();
+  }
+
+  if (state === 'idle') return <Button icon={Play} label={text.start} onPress={startSession} />;
+  return (
+    <>
+      <SessionStateLine state={state} />
+      <Columns>
+        {state === 'paused' ? (
+          <Button icon={Play} label={text.resume} isBusy={captureRequest.isPending} onPress={resumeSession} />
+        ) : (
+          <Button
+            icon={Pause}
+            label={text.pause}
+            variant="secondary"
+            onPress={() => runWrite(session.pauseSession)}
+          />
+        )}
+        <Button icon={Square} label={text.stop} variant="secondary" onPress={stopSession} />
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { listContentStyle } from '../../ui/screen-layout';
+import { Text } from '../../ui/text';
+import type { ScreenProps } from '../navigation/routes';
+import { Screen } from '../shared/screen';
+import { useLocalization } from '../shared/use-localization';
+import { useServiceData } from '../shared/use-service-data';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
+import { WaitingOfferRow } from './waiting-offer-row';
+
+export function WaitingOffersScreen({ navigation }: ScreenProps<'WaitingOffers'>) {
+  const text = useLocalization().messages.today.waitingOffers;
+  const { offers } = useServices();
+  const runWrite = useWrite();
+  const waitingOffers = useServiceData(() => offers.listWaitingOffers(), []);
+  const discardAll = () =>
+    runWrite(() => offers.discardOffers(waitingOffers), text.discarded(waitingOffers.length));
+
+  if (waitingOffers.length === 0) {
+    return (
+      <Screen title={text.title} footer={<Button label={text.done} onPress={navigation.goBack} />}>
+        <EmptyState icon={CheckCheck} {...text.empty} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={text.title}
+      footer={<Button label={text.discardAll} variant="secondary" onPress={discardAll} />}
+      hasOwnScroll
+    >
+      <FlashList
+        data={waitingOffers}
+        keyExtractor={(offer) => offer.id}
+        renderItem={({ item }) => <WaitingOfferRow judgedOffer={item} />}
+        contentContainerStyle={listContentStyle}
+        ListHeaderComponent={<Text tone="secondary">{text.instructions}</Text>}
+      />
+    </Screen>
+  );
+}

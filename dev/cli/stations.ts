@@ -10,7 +10,7 @@ import { toPesos } from '../../src/domain/money';
 import { findNearestStations, type NearbyStation } from '../../src/domain/stations/nearby-stations';
 import { toKm } from '../../src/domain/units';
 import { FUEL_TYPES } from '../../src/domain/vehicle';
-import { createDiskFeed } from '../fuel/local-feeds';
+import { createDiskFeed, toNoonEpochMs } from '../fuel/local-feeds';
 
 const USAGE = `Usage: npm run -s stations -- --country=MX|AR --near=LATITUDE,LONGITUDE [--fuel=regular] [--today=YYYY-MM-DD] FILE...
 Prints the ten nearest stations as JSON. MX takes places.xml then prices.xml; AR takes one CSV.`;
@@ -44,8 +44,7 @@ function parseCommandLine() {
 /** Takes the path of production: importer, encoding, the phone's validation and its search. */
 async function listStations(): Promise<NearbyStation[]> {
   const { country, near, fuel, today, paths } = parseCommandLine();
-  // Noon in UTC falls on the same date in both countries.
-  const nowMs = today ? Date.parse(`${today}T12:00Z`) : Date.now();
+  const nowMs = today ? toNoonEpochMs(today) : Date.now();
   const imported = await importFeed(createDiskFeed(country, paths), nowMs);
   const { gzipBody } = await encodeSnapshot(imported.snapshot);
   const snapshot = FuelSnapshotBody.assert(JSON.parse(gunzipSync(gzipBody).toString()));

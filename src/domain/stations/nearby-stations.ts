@@ -30,7 +30,8 @@ export interface SearchLimits {
   radiusMetres: number;
 }
 
-export type StationOrder = 'nearest' | 'cheapest';
+export const STATION_ORDERS = ['nearest', 'cheapest'] as const;
+export type StationOrder = (typeof STATION_ORDERS)[number];
 
 export const NEARBY_LIMITS: SearchLimits = { maxCount: 30, radiusMetres: 25_000 };
 const MIN_STATIONS_FOR_TYPICAL_PRICE = 3;

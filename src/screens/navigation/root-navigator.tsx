@@ -1,19 +1,24 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSyncExternalStore } from 'react';
+import { AccountScreen } from '../account/account-screen';
 import { CloseDayScreen } from '../close-day/close-day-screen';
 import { DayScreen } from '../day/day-screen';
 import { ExpenseScreen } from '../expense/expense-screen';
+import { FuelCityScreen } from '../fuel-price/fuel-city-screen';
+import { FuelPriceScreen } from '../fuel-price/fuel-price-screen';
 import { CountryStep } from '../onboarding/country-step';
 import { PermissionsStep } from '../onboarding/permissions-step';
 import { PrivacyScreen, PrivacyStep } from '../onboarding/privacy-screens';
 import { VehicleStep } from '../onboarding/vehicle-step';
 import { WelcomeScreen } from '../onboarding/welcome-screen';
+import { PaywallScreen } from '../paywall/paywall-screen';
 import { PlanDayScreen } from '../plan-day/plan-day-screen';
 import { SessionStartScreen } from '../session-start/session-start-screen';
 import { DrivingCostsScreen } from '../settings/driving-costs-screen';
 import { ThresholdsScreen } from '../settings/thresholds-screen';
 import { useServices } from '../shared/use-services';
+import { SignInScreen } from '../sign-in/sign-in-screen';
 import { WaitingOffersScreen } from '../today/waiting-offers-screen';
 import { AddTripScreen } from '../trip/add-trip-screen';
 import { EditTripScreen } from '../trip/edit-trip-screen';
@@ -60,6 +65,8 @@ export function RootNavigator() {
             <Stack.Screen name="DrivingCosts" component={DrivingCostsScreen} />
             <Stack.Screen name="Vehicle" component={VehicleScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Account" component={AccountScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>
@@ -70,6 +77,9 @@ export function RootNavigator() {
             <Stack.Screen name="OnboardingVehicle" component={VehicleStep} />
           </Stack.Group>
         )}
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="FuelPrice" component={FuelPriceScreen} />
+        <Stack.Screen name="FuelCity" component={FuelCityScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -31,6 +31,7 @@ export type StackParamList = {
 
   Vehicle: { type: VehicleType };
   FuelPrice: { fuelType: FuelType };
+  FuelCity: undefined;
   Thresholds: undefined;
   DrivingCosts: undefined;
   Privacy: undefined;

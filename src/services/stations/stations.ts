@@ -48,8 +48,10 @@ export function createStationService(dependencies: Dependencies) {
     if (!isRefreshed) nextBackgroundAttemptMs = clock.getMonotonicMs() + BACKGROUND_RETRY_DELAY_MS;
   }
 
-  device.addForegroundListener(refreshInBackground);
-  void refreshInBackground();
+  // Nobody waits for the outcome: a price that misses its refreshes shows the stale badge.
+  const startBackgroundRefresh = () => void Promise.allSettled([refreshInBackground()]);
+  device.addForegroundListener(startBackgroundRefresh);
+  startBackgroundRefresh();
 
   return {
     ...searchArea,

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Search from 'lucide-react-native/icons/search';
+import { Button } from '../../ui/button';
+import { CautionNotice } from '../../ui/caution-notice';
+import { Columns } from '../../ui/columns';
+import { Text } from '../../ui/text';
+import { showErrorToast } from '../../ui/toast';
+import { useLocalization } from '../shared/use-localization';
+import { useServiceData } from '../shared/use-service-data';
+import { useServices } from '../shared/use-services';
+import { AreaResults } from './area-results';
+import type { PriceChoiceProps } from './price-choice';
+
+/** Asks where to look, then lists the stations there. */
+export function StationFinder(props: PriceChoiceProps) {
+  const navigation = useNavigation();
+  const { messages, country } = useLocalization();
+  const { stations } = useServices();
+  const area = useServiceData((services) => services.stations.findArea(), []);
+  const location = useMutation({
+    mutationFn: stations.chooseCurrentPosition,
+    onError: () => showErrorToast(messages.common.saveFailed),
+  });
+  const refresh = useQuery({
+    queryKey: ['fuelSnapshot', country],
+    queryFn: stations.refreshSnapshot,
+    // A driver who only ever types the price spends no data on later visits.
+    enabled: area !== null || props.currentPrice?.source !== 'manual',
+    gcTime: 0,
+  });
+  const areaMessages = messages.fuel.area;
+  const positionTitle = location.data === null ? areaMessages.nearPosition : areaMessages.nearLastPosition;
+
+  function pickCity(): void {
+    location.reset();
+    navigation.navigate('FuelCity');
+  }
+
+  return (
+    <>
+      {!area && <Text>{messages.fuel.introduction[country]}</Text>}
+      <Columns>
+        <Button
+          variant="secondary"
+          icon={LocateFixed}
+          label={areaMessages.nearMe}
+          isBusy={location.isPending}
+          onPress={location.mutate}
+        />
+        <Button variant="secondary" icon={Search} label={areaMessages.pickCity} onPress={pickCity} />
+      </Columns>
+      {location.data && (
+        <CautionNotice title={areaMessages.failures[location.data]} message={areaMessages.failureAdvice} />
+      )}
+      {area && (
+        <AreaResults
+          {...props}
+          title={area.cityName === null ? positionTitle : areaMessages.nearCity(area.cityName)}
+          origin={area}
+          hasRefreshFailed={!refresh.isFetching && !refresh.data}
+          onRetry={refresh.refetch}
+        />
+      )}
+    </>
+  );
+}

@@ -13,7 +13,7 @@ interface ExplanationProps {
 /** One point of a screen that explains something. */
 export function Explanation({ icon, title, message }: ExplanationProps) {
   return (
-    <View accessible tabIndex={0} style={styles.row}>
+    <View accessible style={styles.row}>
       <IconPlate icon={icon} />
       <View style={styles.texts}>
         <Text variant="strong">{title}</Text>

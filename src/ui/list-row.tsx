@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Badge } from './badge';
 import { Icon } from './icon';
 import { IconPlate } from './icon-plate';
 import { Text } from './text';
@@ -11,6 +12,7 @@ import { type Tone, useColors } from './use-colors';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  badge?: string;
   icon?: LucideIcon;
   iconTone?: Tone;
   value?: string;
@@ -21,7 +23,7 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, iconTone, value, valueTone, onPress } = props;
+  const { title, subtitle, badge, icon, iconTone, value, valueTone, onPress } = props;
   const { trailing = onPress && <Icon icon={ChevronRight} tone="secondary" size={18} /> } = props;
   const colors = useColors();
   const rowStyle = [styles.row, { borderColor: colors.hairline }];
@@ -45,6 +47,7 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         ) : null}
+        {badge ? <Badge label={badge} /> : null}
       </View>
       {trailing}
     </>

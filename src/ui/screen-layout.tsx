@@ -47,7 +47,7 @@ export function ScreenLayout({
         {hasOwnScroll ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         )}

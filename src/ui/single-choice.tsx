@@ -18,7 +18,7 @@ export interface SingleChoiceProps<Value> {
   isLabelHidden?: boolean;
   options: readonly ChoiceOption<Value>[];
   value: Value | null;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Defaults to a single row. */
   columnCount?: number;
 }

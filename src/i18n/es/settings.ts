@@ -1,1 +1,56 @@
-export const settings = {};
+export const settings = {
+  sections: {
+    vehicles: 'Vehículo y combustible',
+    calculation: 'Tus cuentas',
+    alerts: 'Avisos de ofertas',
+    data: 'Tus datos',
+  },
+  addVehicle: { car: 'Agregar auto', motorcycle: 'Agregar moto' },
+  thresholds: {
+    title: 'Mínimos para el verde',
+    none: 'Solo cuenta tu meta por hora',
+    introduction: 'Una oferta conviene si cubre lo que necesitas por hora y también estos mínimos.',
+    minNetPerHour: 'Mínimo libre por hora',
+    minNetPerHourHint: 'Sigue valiendo cuando ya cumpliste tu meta.',
+    minNetPerKm: 'Mínimo libre por km',
+    minNet: 'Mínimo libre por viaje',
+    placeholder: 'Sin mínimo',
+    perTrip: (amount: string) => `${amount}/viaje`,
+    saved: 'Mínimos guardados',
+  },
+  drivingCosts: {
+    title: 'Costo fijo y retención',
+    none: 'Sin costo fijo ni retención',
+    introduction: 'Tus días pasados y los viajes que ya anotaste no cambian.',
+    fixedCost: 'Costo fijo por día trabajado',
+    fixedCostHint: 'Por ejemplo, renta o seguro. Se descuenta solo: no lo anotes también como gasto.',
+    withheldPercent: 'Retención de las plataformas',
+    withheldPercentHint:
+      'Lo que te quitan de la tarifa ofrecida, como impuestos. Déjalo vacío si la recibes completa.',
+    placeholder: 'Nada',
+    perDay: (amount: string) => `${amount} al día`,
+    withheld: (percent: string) => `${percent}% de retención`,
+    saved: 'Costos guardados',
+  },
+  voice: { car: 'Voz en el auto', motorcycle: 'Voz en la moto' },
+  voiceHint: 'Te dice si conviene y cuánto deja',
+  vibration: 'Vibración',
+  vibrationHint: 'Distinta si conviene o no',
+  language: 'Idioma',
+  country: {
+    title: 'País',
+    locked: 'Ya tienes registros en su moneda. Para cambiarlo, borra tus datos.',
+    confirmTitle: (country: string) => `¿Cambiar a ${country}?`,
+    confirmMessage:
+      'Cambia la moneda, así que se borran tu precio de combustible, tus mínimos y tu costo fijo.',
+    confirm: 'Cambiar de país',
+  },
+  privacy: 'Privacidad',
+  export: {
+    title: 'Exportar a CSV',
+    subtitle: 'Todos tus viajes y gastos, para Excel',
+    preparing: 'Preparando el archivo…',
+    noRecords: 'Todavía no hay viajes ni gastos que exportar.',
+    failed: 'No se pudo exportar. Revisa que tu teléfono tenga espacio e intenta de nuevo.',
+  },
+};

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import type { Expense, ReceiptUse } from '../../domain/expense';
+import { findReceiptMismatch } from '../../domain/fuel-receipt';
+import type { Centavos } from '../../domain/money';
+import { Button } from '../../ui/button';
+import { useLocalization } from '../shared/use-localization';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
+import { DayNetEffect } from './day-net-effect';
+import { ReceiptPrompt } from './receipt-prompt';
+import type { ExpenseDraft, ExpenseForm } from './use-expense-form';
+
+/** An unusual receipt is questioned on Save, since every amount looks like a top-up while it is half typed. */
+export function ExpenseFooter({ draft, form }: { draft: ExpenseDraft; form: ExpenseForm }) {
+  const navigation = useNavigation();
+  const { books, common } = useLocalization().messages;
+  const { days, expenses } = useServices();
+  const runWrite = useWrite();
+  const [promptedAmount, setPromptedAmount] = useState<Centavos | null>(null);
+
+  const findMismatch = (expense: Expense) =>
+    findReceiptMismatch(expenses.previewDay(expense), days.getCurrentDate());
+  const { amount } = form.values;
+  const typedExpense = amount ? { ...draft, ...form.values, amount } : null;
+  const mismatch = typedExpense?.amount === promptedAmount ? findMismatch(typedExpense) : null;
+
+  function saveExpense(expense: Expense): void {
+    if (runWrite(() => expenses.saveExpense(expense), books.expense.saved)) navigation.goBack();
+  }
+
+  const saveOrPrompt = form.handleSubmit((values) => {
+    const expense = { ...draft, ...values };
+    if (findMismatch(expense)) {
+      Keyboard.dismiss();
+      setPromptedAmount(expense.amount);
+    } else {
+      saveExpense(expense);
+    }
+  });
+
+  const saveAnswer = (receiptUse: ReceiptUse) =>
+    form.handleSubmit((values) => saveExpense({ ...draft, ...values, receiptUse }))();
+
+  return (
+    <>
+      {mismatch && <ReceiptPrompt mismatch={mismatch} onAnswer={saveAnswer} />}
+      {typedExpense && <DayNetEffect expense={typedExpense} />}
+      <Button label={common.save} isDisabled={mismatch !== null} onPress={saveOrPrompt} />
+    </>
+  );
+}

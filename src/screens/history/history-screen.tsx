@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SingleChoice } from '../../ui/single-choice';
+import { PAGE_MARGIN, spacing } from '../../ui/tokens';
+import { Screen } from '../shared/screen';
+import { useLocalization } from '../shared/use-localization';
+import { useServiceData } from '../shared/use-service-data';
+import { PeriodDays } from './period-days';
+import { RecentDays } from './recent-days';
+
+const VIEWS = ['days', 'week', 'month'] as const;
+
+export function HistoryScreen() {
+  const { common, history } = useLocalization().messages;
+  const [view, setView] = useState<(typeof VIEWS)[number]>('days');
+  const latestDate = useServiceData(({ expenses }) => expenses.getLatestDate(), []);
+
+  return (
+    <Screen hasOwnScroll title={common.tabs.history}>
+      <View style={styles.viewChoice}>
+        <SingleChoice
+          isLabelHidden
+          label={history.view}
+          options={VIEWS.map((value) => ({ value, label: history.views[value] }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'days' ? (
+        <RecentDays latestDate={latestDate} />
+      ) : (
+        <PeriodDays key={view} kind={view} latestDate={latestDate} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewChoice: { paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.sm },
+});

@@ -3,11 +3,13 @@ import { createElement, lazy } from 'react';
 import { App } from './src/App';
 import { androidDevice } from './src/adapters/android-device';
 import { createExpoFileExporter } from './src/adapters/expo-file-exporter';
+import { expoLocator } from './src/adapters/expo-locator';
 import { expoSecretStore } from './src/adapters/expo-secret-store';
 import { createHttpAccounts } from './src/adapters/http/http-accounts';
 import { createHttpBackups } from './src/adapters/http/http-backups';
 import { createHttpBilling } from './src/adapters/http/http-billing';
 import { createHttpClient } from './src/adapters/http/http-client';
+import { createHttpFuelFeed } from './src/adapters/http/http-fuel-feed';
 import { createNativeOfferReader } from './src/adapters/native-offer-reader';
 import { createOpSqliteDatabase } from './src/adapters/op-sqlite-database';
 import { systemClock } from './src/adapters/system-clock';
@@ -27,6 +29,8 @@ const launcher = createLauncher({
   database: createOpSqliteDatabase(),
   device: androidDevice,
   fileExporter: createExpoFileExporter(),
+  fuelFeed: createHttpFuelFeed(httpClient),
+  locator: expoLocator,
   offerReader: createNativeOfferReader(bubblePalette),
   secretStore: expoSecretStore,
 });

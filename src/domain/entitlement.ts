@@ -3,8 +3,11 @@ import { isCoveredByTrial, TRIAL_DAY_COUNT } from './trial';
 import { MS_PER_DAY } from './units';
 
 const GRACE_MS = 3 * MS_PER_DAY;
+/** One failed check in a tunnel deserves no warning; a whole day of them does. */
+const GRACE_WARNING_MS = 2 * MS_PER_DAY;
 
-export type SubscriptionState = 'none' | 'trial' | 'active' | 'grace' | 'expired';
+/** `none` precedes the first trial day. Only `expired` keeps a session from starting. */
+type SubscriptionState = 'none' | 'trial' | 'active' | 'grace' | 'expired';
 
 /** What the phone knows of the subscription. Instants are epoch ms. */
 export interface CachedSubscription {
@@ -29,10 +32,13 @@ export interface Entitlement extends CachedSubscription {
   expiresAt: number | null;
   trialDates: LocalDate[];
   trialDaysUsed: number;
-  canStartSession: boolean;
+  isGraceEnding: boolean;
 }
 
-type PaidAccess = Pick<Entitlement, 'subscriptionState' | 'expiresAt'>;
+interface PaidAccess {
+  state: 'active' | 'grace';
+  expiresAt: number;
+}
 
 export function deriveEntitlement(
   subscription: CachedSubscription,
@@ -40,14 +46,14 @@ export function deriveEntitlement(
   date: LocalDate,
   nowMs: number,
 ): Entitlement {
-  const subscriptionState = getUnpaidState(trialDates, date);
-  const access = findPaidAccess(subscription, nowMs) ?? { subscriptionState, expiresAt: null };
+  const access = findPaidAccess(subscription, nowMs);
   return {
     ...subscription,
-    ...access,
+    subscriptionState: access?.state ?? getUnpaidState(trialDates, date),
+    expiresAt: access?.expiresAt ?? null,
     trialDates,
     trialDaysUsed: Math.min(trialDates.length, TRIAL_DAY_COUNT),
-    canStartSession: access.subscriptionState !== 'expired',
+    isGraceEnding: access?.state === 'grace' && access.expiresAt - nowMs <= GRACE_WARNING_MS,
   };
 }
 
@@ -61,11 +67,11 @@ function findPaidAccess(subscription: CachedSubscription, nowMs: number): PaidAc
   const isPaidOrRenewing = paymentState === 'active' || paymentState === 'paymentInProcess';
   if (paidUntil === null || !isPaidOrRenewing) return null;
   if (firstFailedCheckAt === null && nowMs < paidUntil) {
-    return { subscriptionState: 'active', expiresAt: paidUntil };
+    return { state: 'active', expiresAt: paidUntil };
   }
 
   // Only a renewal that the phone has not heard of yet can justify access past the paid date.
   const latestGraceEnd = willRenew ? paidUntil + GRACE_MS : paidUntil;
   const graceEnd = Math.min((firstFailedCheckAt ?? paidUntil) + GRACE_MS, latestGraceEnd);
-  return nowMs < graceEnd ? { subscriptionState: 'grace', expiresAt: graceEnd } : null;
+  return nowMs < graceEnd ? { state: 'grace', expiresAt: graceEnd } : null;
 }

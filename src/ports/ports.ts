@@ -5,6 +5,8 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Device } from './device';
 import type { FileExporter } from './file-exporter';
+import type { FuelFeed } from './fuel-feed';
+import type { Locator } from './locator';
 import type { OfferReader } from './offer-reader';
 import type { SecretStore } from './secret-store';
 
@@ -17,6 +19,8 @@ export interface Ports {
   database: Database;
   device: Device;
   fileExporter: FileExporter;
+  fuelFeed: FuelFeed;
+  locator: Locator;
   offerReader: OfferReader;
   secretStore: SecretStore;
 }

@@ -1,6 +1,11 @@
 import type { Ports } from '../ports/ports';
 import { openStore } from '../store/store';
+import { createAccountService } from './account/account';
+import { startServerRefresh } from './account/server-refresh';
+import { createBackupService } from './backup/backup';
+import { startSyncScheduler } from './backup/sync-scheduler';
 import { createCsvExportService } from './csv-export';
+import { createDeletionService } from './deletion/deletion';
 import { createEntitlementService } from './entitlement/entitlement';
 import { createDayService } from './ledger/days';
 import { createExpenseService } from './ledger/expenses';
@@ -13,6 +18,7 @@ import { createSessionLog } from './session/session-log';
 import { createSessionNotices } from './session/session-notices';
 import { createSessionRunner } from './session/session-runner';
 import { createSettingsService } from './settings';
+import { createStationService } from './stations/stations';
 
 /** Reads are synchronous. A write returns after its commit, and throws if nothing was saved. */
 export function startServices(ports: Ports) {
@@ -27,13 +33,20 @@ export function startServices(ports: Ports) {
   const expenses = createExpenseService({ ...common, days });
   const prompts = createPromptService(common);
   const csvExport = createCsvExportService({ ...common, days });
+  const stations = createStationService({ ...common, sessionLog });
 
-  const entitlement = createEntitlementService(common);
+  const account = createAccountService(common);
+  const entitlement = createEntitlementService({ ...common, account });
 
   const offers = createOfferQueue({ store, trips });
   const notices = createSessionNotices(store.changes);
   const session = createSessionRunner({ ...common, days, plans, entitlement, sessionLog, offers, notices });
   startEventDispatcher({ ...common, days, trips, session, sessionLog, offers, notices });
+
+  const backup = createBackupService({ ...common, account });
+  const deletion = createDeletionService({ ...common, account, session, stations });
+  startSyncScheduler({ store, backup, sessionLog });
+  startServerRefresh({ ...common, account, backup, deletion, entitlement });
 
   return {
     changes: store.changes,
@@ -44,10 +57,14 @@ export function startServices(ports: Ports) {
     expenses,
     prompts,
     csvExport,
+    stations,
+    account,
     entitlement,
     offers,
     notices,
     session,
+    backup,
+    deletion,
   };
 }
 

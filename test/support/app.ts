@@ -1,8 +1,10 @@
 import initSqlJs from 'sql.js';
 import { startServices } from '../../src/services/services';
+import { FixedLocator } from '../stand-ins/fixed-locator';
 import { createLocalServer } from '../stand-ins/local-server/local-server';
 import { createManualClock } from '../stand-ins/manual-clock';
 import { MemoryFileExporter } from '../stand-ins/memory-file-exporter';
+import { MemoryFuelFeed } from '../stand-ins/memory-fuel-feed';
 import { MemorySecretStore } from '../stand-ins/memory-secret-store';
 import { RecordingOfferReader } from '../stand-ins/recording-offer-reader';
 import { createSqlJsDatabase } from '../stand-ins/sql-js-database';
@@ -20,6 +22,8 @@ export function createTestPorts() {
     database: createTestDatabase(),
     device: new TestDevice(),
     fileExporter: new MemoryFileExporter(),
+    fuelFeed: new MemoryFuelFeed(),
+    locator: new FixedLocator(),
     offerReader: new RecordingOfferReader(),
     secretStore: new MemorySecretStore(),
   };

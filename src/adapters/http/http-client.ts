@@ -13,6 +13,7 @@ interface CallOptions {
 
 interface Reply {
   status: number;
+  headers: Headers;
   /** Undefined when the body is not JSON. */
   body: unknown;
 }
@@ -23,12 +24,13 @@ export function createHttpClient(baseUrl: string, fetch: typeof globalThis.fetch
     return `${baseUrl.replace(/\/$/, '')}${path}${search && `?${search}`}`;
   }
 
+  /** Null when no complete reply arrives within `timeoutMs`. */
   async function fetchReply(url: string, init: RequestInit, timeoutMs: number): Promise<Reply | null> {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
       const response = await fetch(url, { ...init, signal: controller.signal });
-      return { status: response.status, body: parseJson(await response.text()) };
+      return { status: response.status, headers: response.headers, body: parseJson(await response.text()) };
     } catch {
       return null;
     } finally {
@@ -59,7 +61,7 @@ export function createHttpClient(baseUrl: string, fetch: typeof globalThis.fetch
     return fail('malformedReply');
   }
 
-  return { createUrl, callEndpoint };
+  return { createUrl, fetchReply, callEndpoint };
 }
 
 export type HttpClient = ReturnType<typeof createHttpClient>;

@@ -2,6 +2,7 @@ import type { Messages } from '../es';
 
 export const account: Messages['account'] = {
   title: 'Account',
+  accountAndBackup: 'Account and backup',
   restoreLink: 'I have an account',
   failures: {
     unreachable: 'No connection. Check your internet and try again.',
@@ -19,6 +20,7 @@ export const account: Messages['account'] = {
       "This account's backup is from another country, and we never mix currencies. Sign in with another e-mail.",
     backupTooLarge:
       'Your backup has reached its size limit. Your data is still on this phone: export it as CSV.',
+    browserUnavailable: 'No browser could be opened. Install or enable one and try again.',
     storageFailed: "That didn't finish. Check that your phone has free space and try again.",
   },
   serverFailure: 'The service did not answer properly. Try again in a few minutes.',
@@ -42,8 +44,7 @@ export const account: Messages['account'] = {
     lookingForBackup: 'Looking for your backup…',
     done: 'You are signed in',
     noBackup: 'This account has no backup',
-    noBackupMessage: (email) =>
-      `Nothing is saved under ${email}. Start afresh, or sign in with another e-mail.`,
+    noBackupMessage: 'Set Rinde up afresh, or sign in with the e-mail that you used before.',
   },
   signOut: {
     title: 'Sign out',
@@ -62,6 +63,7 @@ export const account: Messages['account'] = {
     priceFailed: "We couldn't get the price",
     trialDaysUsed: (used, total) => `Trial days used: ${used} of ${total}`,
     offer: 'Subscribe to see, on every offer, what you keep and whether it is worth it.',
+    renewEarly: 'You pay today, and the month is added to the days that you have paid for.',
     freeFeatures: 'Planning, history and expenses remain free.',
     payerEmail: 'Your Mercado Pago e-mail',
     payerEmailHint: "You pay on Mercado Pago's page. Rinde never sees your card.",
@@ -75,7 +77,8 @@ export const account: Messages['account'] = {
     renews: (date) => `Active. Renews on ${date}`,
     cancelled: (date) => `Cancelled. Yours until ${date}`,
     grace: (date) => `Not confirmed. Yours until ${date}`,
-    graceTitle: "We couldn't confirm your subscription",
+    unconfirmedMessage: 'Connect to the internet and tap Restore purchase.',
+    unconfirmed: "We couldn't confirm your subscription",
     graceMessage: (date) => `You can keep driving with Rinde until ${date}.`,
     activated: 'Your subscription is active',
     checkoutOpen: 'Have you paid?',
@@ -111,6 +114,8 @@ export const account: Messages['account'] = {
     corrupt: 'Part of your backup is damaged',
     corruptMessage: (units) =>
       `We couldn't read: ${units}. We left that unchanged on your phone and in the backup.`,
+    corruptSettings:
+      'We could not read your settings. Set Rinde up again: the days that were readable are on this phone.',
     replaceCorrupt: "Use this phone's data",
   },
   deletion: {

@@ -1,5 +1,6 @@
 export const account = {
   title: 'Cuenta',
+  accountAndBackup: 'Cuenta y respaldo',
   restoreLink: 'Ya tengo cuenta',
   failures: {
     unreachable: 'No hay conexión. Revisa tu internet e intenta de nuevo.',
@@ -17,6 +18,7 @@ export const account = {
       'El respaldo de esta cuenta es de otro país y no mezclamos monedas. Entra con otro correo.',
     backupTooLarge:
       'Tu respaldo llegó al tamaño máximo. Tus datos siguen en este teléfono: expórtalos a CSV.',
+    browserUnavailable: 'No se pudo abrir el navegador. Instala o activa uno e intenta de nuevo.',
     storageFailed: 'No se pudo completar. Revisa que tu teléfono tenga espacio e intenta de nuevo.',
   },
   serverFailure: 'El servicio no respondió bien. Intenta en unos minutos.',
@@ -40,8 +42,7 @@ export const account = {
     lookingForBackup: 'Buscando tu respaldo…',
     done: 'Ya entraste a tu cuenta',
     noBackup: 'Esta cuenta no tiene respaldo',
-    noBackupMessage: (email: string) =>
-      `No hay datos guardados con ${email}. Empieza de cero o entra con otro correo.`,
+    noBackupMessage: 'Configura Rinde desde cero, o entra con el correo que usabas antes.',
   },
   signOut: {
     title: 'Salir de la cuenta',
@@ -60,6 +61,7 @@ export const account = {
     priceFailed: 'No pudimos consultar el precio',
     trialDaysUsed: (used: number, total: number) => `Días de prueba usados: ${used} de ${total}`,
     offer: 'Suscríbete para ver en cada oferta cuánto te queda y si te conviene.',
+    renewEarly: 'Te cobramos hoy, y el mes se suma a los días que ya pagaste.',
     freeFeatures: 'Planear tu día, el historial y los gastos siguen gratis.',
     payerEmail: 'Correo de tu Mercado Pago',
     payerEmailHint: 'Pagas en la página de Mercado Pago. Rinde nunca ve tu tarjeta.',
@@ -73,7 +75,8 @@ export const account = {
     renews: (date: string) => `Activa. Se renueva el ${date}`,
     cancelled: (date: string) => `Cancelada. Puedes usarla hasta el ${date}`,
     grace: (date: string) => `Sin confirmar. Puedes usarla hasta el ${date}`,
-    graceTitle: 'No hemos podido confirmar tu suscripción',
+    unconfirmedMessage: 'Conéctate a internet y toca Restaurar compra.',
+    unconfirmed: 'No hemos podido confirmar tu suscripción',
     graceMessage: (date: string) => `Puedes seguir manejando con Rinde hasta el ${date}.`,
     activated: 'Tu suscripción está activa',
     checkoutOpen: '¿Ya pagaste?',
@@ -109,6 +112,8 @@ export const account = {
     corrupt: 'Parte de tu respaldo está dañada',
     corruptMessage: (units: string) =>
       `No pudimos leer: ${units}. No cambiamos eso en tu teléfono ni en el respaldo.`,
+    corruptSettings:
+      'No pudimos leer tus ajustes. Configura Rinde otra vez: los días que sí se leyeron ya están en este teléfono.',
     replaceCorrupt: 'Usar lo de este teléfono',
   },
   deletion: {

@@ -3,11 +3,12 @@ import type { Ports } from '../../ports/ports';
 import type { ServerFailure, ServerResult } from '../../ports/server-result';
 import type { Store } from '../../store/store';
 import type { SettingsService } from '../settings';
+import { openWebPage } from './open-web-page';
 import { createPendingDeletion } from './pending-deletion';
 import { createSessionStorage } from './session-storage';
 
 /** `sessionEnded`: the driver signed out or deleted the data during the call, so nothing may be stored. */
-export type AccountFailure = ServerFailure | 'sessionEnded';
+export type AccountFailure = ServerFailure | 'sessionEnded' | 'browserUnavailable';
 export type AccountResult<Value> = Promise<Result<Value, AccountFailure>>;
 
 type AccountEvent = 'signedIn' | 'signedOut';
@@ -66,11 +67,12 @@ export function createAccountService({ accounts, device, secretStore, store, set
   }
 
   /** Works offline: a token that could not be revoked no longer exists outside the server. */
-  async function signOut(): Promise<void> {
+  async function signOut(): AccountResult<null> {
     const session = await storage.loadSession();
     await endSession('requested');
     if (session) void accounts.signOut(session.token);
     emitEvent('signedOut');
+    return succeed(null);
   }
 
   /** Ends the session and keeps only its token, for `sendPendingDeletion`. Safe to repeat. */
@@ -94,7 +96,7 @@ export function createAccountService({ accounts, device, secretStore, store, set
     queueDeletion,
     sendPendingDeletion: pendingDeletion.sendRequest,
     isDeletionPending: pendingDeletion.hasFailed,
-    openPrivacyPage: () => device.openUrl(accounts.getPrivacyUrl(getLanguage())),
+    openPrivacyPage: () => openWebPage(device, accounts.getPrivacyUrl(getLanguage())),
   };
 }
 

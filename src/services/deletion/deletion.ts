@@ -2,12 +2,13 @@ import type { Ports } from '../../ports/ports';
 import type { Store } from '../../store/store';
 import type { AccountService } from '../account/account';
 import type { SessionRunner } from '../session/session-runner';
+import type { StationService } from '../stations/stations';
 
 type Dependencies = Pick<Ports, 'fileExporter'> & {
   store: Store;
   account: AccountService;
   session: SessionRunner;
-  stations: { discardCache(): void };
+  stations: StationService;
 };
 
 export function createDeletionService({ fileExporter, store, account, session, stations }: Dependencies) {
@@ -30,7 +31,7 @@ export function createDeletionService({ fileExporter, store, account, session, s
       store.eraseDatabase();
       await clearOutsideDatabase();
     } finally {
-      stations.discardCache();
+      stations.cancelRequests();
       store.eraseDatabase();
       void Promise.allSettled([account.sendPendingDeletion()]);
     }

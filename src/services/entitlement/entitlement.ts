@@ -1,13 +1,110 @@
+import type { SubscriptionStatus } from '../../../contract/subscriptions';
+import {
+  type CachedSubscription,
+  deriveEntitlement,
+  type Entitlement,
+  NO_SUBSCRIPTION,
+} from '../../domain/entitlement';
 import type { LocalDate } from '../../domain/local-date';
-import { addTrialDate, isCoveredByTrial } from '../../domain/trial';
+import { type Centavos, roundToCentavos } from '../../domain/money';
+import { fail, succeed } from '../../domain/result';
+import type { Ports } from '../../ports/ports';
+import type { ServerResult } from '../../ports/server-result';
 import type { Store } from '../../store/store';
+import type { AccountResult, AccountService } from '../account/account';
+import { openWebPage } from '../account/open-web-page';
+import type { SettingsService } from '../settings';
+import { createTrialDates } from './trial-dates';
 
-export function createEntitlementService({ store }: { store: Store }) {
-  const trialDates = store.createDeviceValue<LocalDate[]>('trialDates');
-  const getTrialDates = () => trialDates.getValue() ?? [];
+type Dependencies = Pick<Ports, 'accounts' | 'billing' | 'clock' | 'device'> & {
+  store: Store;
+  settings: SettingsService;
+  account: AccountService;
+};
+
+type StatusCall = (token: string) => ServerResult<SubscriptionStatus>;
+
+export function createEntitlementService(dependencies: Dependencies) {
+  const { billing, clock, device, store, settings, account } = dependencies;
+  const trial = createTrialDates(dependencies);
+  const subscription = store.createDeviceValue<CachedSubscription>('subscription');
+  let isAwaitingCheckout = false;
+  let lastSentSequence = 0;
+  let lastSavedSequence = 0;
+
+  function getEntitlement(date = clock.getLocalDate()): Entitlement {
+    const cached = subscription.getValue() ?? NO_SUBSCRIPTION;
+    return deriveEntitlement(cached, trial.getDates(), date, clock.getEpochMs());
+  }
+
+  function saveFailedCheck(): void {
+    const cached = subscription.getValue();
+    if (cached?.firstFailedCheckAt === null) {
+      subscription.setValue({ ...cached, firstFailedCheckAt: clock.getEpochMs() });
+    }
+  }
+
+  async function updateStatus(call: StatusCall): AccountResult<Entitlement> {
+    lastSentSequence += 1;
+    const sequence = lastSentSequence;
+    const result = await account.callWithToken(call);
+    // A slow check must not undo a cancellation or a payment that was answered before it.
+    const isLatest = sequence > lastSavedSequence;
+    if (!result.ok) {
+      if (isLatest && result.error !== 'sessionEnded') saveFailedCheck();
+      return result;
+    }
+    if (isLatest) {
+      const { state, paidUntil, willRenew } = result.value;
+      subscription.setValue({ paymentState: state, paidUntil, willRenew, firstFailedCheckAt: null });
+      lastSavedSequence = sequence;
+    }
+    return succeed(getEntitlement());
+  }
+
+  async function checkStatus(): AccountResult<Entitlement> {
+    const { paymentState } = getEntitlement();
+    const isPaymentExpected =
+      isAwaitingCheckout || paymentState === 'checkoutOpen' || paymentState === 'paymentInProcess';
+    isAwaitingCheckout = false;
+    return updateStatus(isPaymentExpected ? billing.confirmPayment : billing.getStatus);
+  }
+
+  async function fetchMonthlyPrice(): ServerResult<Centavos> {
+    const country = settings.getCountry();
+    const plan = await billing.getPlan(country);
+    if (!plan.ok) return plan;
+    if (plan.value.country !== country) return fail('malformedReply');
+    return succeed(roundToCentavos(plan.value.priceCentavos));
+  }
+
+  /** Opens the payment page. The check on the return to the foreground learns the outcome. */
+  async function openCheckout(payerEmail: string): AccountResult<null> {
+    const country = settings.getCountry();
+    const checkout = await account.callWithToken((token) =>
+      billing.startCheckout(token, country, payerEmail),
+    );
+    if (!checkout.ok) {
+      if (checkout.error === 'alreadySubscribed') await checkStatus();
+      return checkout;
+    }
+    isAwaitingCheckout = true;
+    return openWebPage(device, checkout.value.checkoutUrl);
+  }
+
+  account.addListener('signedOut', () => subscription.setValue(null));
 
   return {
-    canStartSession: (date: LocalDate) => isCoveredByTrial(getTrialDates(), date),
-    countDrivingDay: (date: LocalDate) => trialDates.setValue(addTrialDate(getTrialDates(), date)),
+    getEntitlement: () => getEntitlement(),
+    canStartSession: (date: LocalDate) => getEntitlement(date).subscriptionState !== 'expired',
+    countDrivingDay: trial.countDrivingDay,
+    syncTrialDates: trial.syncDates,
+    checkStatus,
+    fetchMonthlyPrice,
+    openCheckout,
+    restorePurchase: () => updateStatus(billing.restorePurchase),
+    cancelRenewal: () => updateStatus(billing.cancelRenewal),
   };
 }
+
+export type EntitlementService = ReturnType<typeof createEntitlementService>;

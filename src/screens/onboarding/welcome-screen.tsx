@@ -3,6 +3,7 @@ import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { Button } from '../../ui/button';
 import { Explanation } from '../../ui/explanation';
+import { PendingDeletionNotice } from '../account/pending-deletion-notice';
 import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
@@ -21,6 +22,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
+      <PendingDeletionNotice />
       <OverheadSign text={welcome.headline} />
       <Explanation icon={MessageSquareMore} {...welcome.verdict} />
       <Explanation icon={Flag} {...welcome.goal} />

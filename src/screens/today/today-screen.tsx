@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { IconButton } from '../../ui/icon-button';
 import { SignMessage } from '../../ui/sign-message';
+import { AccountNotices } from '../account/account-notices';
 import { RecordList } from '../shared/record-list';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
@@ -45,6 +46,7 @@ export function TodayScreen() {
         <SessionNotices />
         {isOpen && <MissingPriceNotice vehicleType={progress.plan.vehicleType} />}
         <OfferNotices />
+        <AccountNotices />
         {progress && <DayPromptNotice progress={progress} />}
         <DayActions date={date} isOpen={isOpen} />
       </RecordList>

@@ -1,6 +1,5 @@
 import { type DateRange, type LocalDate, shiftDate } from '../../src/domain/local-date';
 import type { Centavos } from '../../src/domain/money';
-import { formatCompanyName, formatProperName } from '../../src/domain/stations/station-name';
 import { MS_PER_HOUR } from '../../src/domain/units';
 import type { FuelType } from '../../src/domain/vehicle';
 import { type CsvRecord, readCsvRecords } from './csv-records';
@@ -15,6 +14,7 @@ import {
   PRICE_FORMAT,
   TIMESTAMP_FORMAT,
 } from './field-reader';
+import { formatCompanyName, formatProperName } from './station-name';
 
 /** Omits `cuit` and `empresa`: the tax id and name of the owner, who may be a person. */
 const COLUMNS = [

@@ -1,5 +1,4 @@
 import { COUNTRIES } from '../../src/domain/countries';
-import { formatCompanyName } from '../../src/domain/stations/station-name';
 import { type FeedFile, parseFeedFile } from './feed-file';
 import type { FeedStation } from './feed-station';
 import {
@@ -10,6 +9,7 @@ import {
   ID_FORMAT,
   PRICE_FORMAT,
 } from './field-reader';
+import { formatCompanyName } from './station-name';
 import { getText, readXmlRecords } from './xml-records';
 
 type StationsById = Map<number, FeedStation>;

@@ -12,6 +12,7 @@ const POLL_INTERVAL_MS = 5 * MS_PER_MINUTE;
 /** Longer than two downloads at the largest `FUEL_TIMEOUT_MS`, so that refreshes never overlap. */
 const RETRY_DELAY_MS = 30 * MS_PER_MINUTE;
 
+/** Of stations with a price for regular fuel. */
 const MIN_STATION_COUNTS: Record<CountryCode, number> = { MX: 1000, AR: 100 };
 const MIN_FRACTION_OF_PREVIOUS_COUNT = 0.8;
 /** A feed that stays short for this long has really shrunk, and is accepted before phones mark theirs stale. */
@@ -45,8 +46,9 @@ function checkStationCount(
   previousListedCount: number | null,
 ): void {
   const minCount = MIN_STATION_COUNTS[country];
-  if (snapshot.ids.length < minCount) {
-    const reason = `the list is too short: ${snapshot.ids.length} usable stations, expected at least ${minCount}`;
+  const pricedCount = snapshot.prices.regular?.centavos.filter(Boolean).length ?? 0;
+  if (pricedCount < minCount) {
+    const reason = `the list is too short: ${pricedCount} regular prices, expected at least ${minCount}`;
     throw new FeedRefusedError(files, reason);
   }
   if (previousListedCount !== null && listedCount < previousListedCount * MIN_FRACTION_OF_PREVIOUS_COUNT) {

@@ -11,7 +11,7 @@ const LEGAL_SUFFIX_PATTERN = new RegExp(
   `[., ](${LEGAL_FORMS.join('|').replace(/ /g, '[., ]*')})([., ].*)?$`,
   'i',
 );
-const WORD_PATTERN = /[0-9a-záéíóúüñ'´]+/g;
+const WORD_PATTERN = /[\p{L}\d'´]+/gu;
 const PARTICLE_PATTERN = /^(de|del|y|e|en|al)$/;
 /** Roman numerals, and words without a vowel (BP, YPF) other than common abbreviations. */
 const UPPER_CASE_WORD_PATTERN = /^(x{0,3}(ix|iv|v?i{0,3})|(?!(km|bv|bvd|blvd|dr|sr)$)[^aeiouáéíóúü]+)$/;
@@ -34,7 +34,7 @@ export function formatProperName(text: string): string {
 function tidyText(text: string): string {
   return text
     .normalize()
-    .replace(/[\s"]+/g, ' ')
+    .replace(/[\s\p{C}"]+/gu, ' ')
     .trim();
 }
 

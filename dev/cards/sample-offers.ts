@@ -13,9 +13,9 @@ const MEXICAN_SAMPLES: Record<SampleKind, OfferNumbers> = {
 };
 
 /** Argentine fares, goals and fuel prices are all roughly 100 times the Mexican ones. */
-const FARE_SCALES: Record<CountryCode, number> = { MX: 1, AR: 100 };
+export const SAMPLE_MONEY_SCALES: Record<CountryCode, number> = { MX: 1, AR: 100 };
 
 export function getSampleOffer(kind: SampleKind, country: CountryCode): OfferNumbers {
   const sample = MEXICAN_SAMPLES[kind];
-  return { ...sample, fare: sample.fare * FARE_SCALES[country] };
+  return { ...sample, fare: sample.fare * SAMPLE_MONEY_SCALES[country] };
 }

@@ -1,0 +1,115 @@
+export const spanish = {
+  title: 'Prueba de manejo',
+  introduction:
+    'La app es la de verdad. Este panel hace de teléfono: manda ofertas, da permisos y mueve el reloj.',
+  panelLabel: 'Panel',
+  closePanel: 'Cerrar panel',
+  returnToApp: 'Volver a Rinde',
+  guide: {
+    loading: 'Abriendo Rinde…',
+    failed: 'Rinde no pudo abrir sus datos. Sigue los pasos en el teléfono.',
+    onboarding: (price: string) =>
+      `Configura Rinde en el teléfono. Prueba con 12 km por litro, a ${price} el litro.`,
+    unplanned: (goal: string) => `Planea tu día. Prueba con una meta de ${goal} en 8 horas.`,
+    idle: 'Inicia el turno en el teléfono.',
+    capturing: 'Manda una oferta y mira qué dice la burbuja.',
+    verdict: 'Responde en la burbuja. También puedes tocarla para ver el desglose, o arrastrarla.',
+    paused: 'El turno está en pausa. Reanúdalo en el teléfono.',
+    closed: 'Ya cerraste el día. Adelanta el reloj un día para manejar otra vez.',
+    noSession: 'No sale burbuja porque no hay un turno en curso.',
+  },
+  coreStatuses: {
+    starting: 'Preparando el lector de tarjetas. La primera vez tarda un minuto; la app ya funciona.',
+    ready: 'El lector de tarjetas está listo.',
+    missingJdk:
+      'Para leer tarjetas hace falta un JDK 17 o posterior. Mientras, las ofertas llegan directo a la app.',
+    failed: 'El lector de tarjetas se detuvo. Revisa la terminal y recarga la página.',
+  },
+  offers: {
+    heading: 'Ofertas',
+    platform: 'Plataforma',
+    platforms: { a: 'Uber', b: 'DiDi' },
+    samples: { good: 'Buena', poor: 'Mala', cutOff: 'Cortada' },
+    cutOffDetail: 'Le falta el viaje',
+    fields: {
+      fare: 'Tarifa',
+      pickupKm: 'Recogida km',
+      pickupMin: 'Recogida min',
+      tripKm: 'Viaje km',
+      tripMin: 'Viaje min',
+    },
+    invalidNumber: (field: string, min: string, max: string, maxDecimals: number) =>
+      `${field}: escribe un número de ${min} a ${max}, ${['sin decimales', 'con máximo un decimal', 'con máximo dos decimales'][maxDecimals]}.`,
+    sendTyped: 'Mandar estos números',
+  },
+  screenshot: {
+    pick: 'Elige una captura real o suéltala aquí',
+    statuses: {
+      reading: 'Leyendo la captura…',
+      noOffer: 'En esa captura no hay ninguna oferta, así que la burbuja no dice nada.',
+      tooLarge: 'El archivo pesa más de 20 MB.',
+      notAPicture: 'El archivo no es una imagen (PNG, JPEG o WebP), o está dañado.',
+      unavailable: 'No se pudo leer la captura. Revisa la terminal.',
+    },
+  },
+  output: {
+    heading: 'Lo que recibe el conductor',
+    notification: 'Notificación',
+    speech: 'Voz',
+    vibration: 'Vibración',
+    mail: 'Correo',
+    none: 'Nada',
+    pause: 'Pausar',
+    stop: 'Terminar',
+    open: 'Abrir',
+    codeFor: (address: string) => `Código para ${address}`,
+  },
+  permissions: {
+    heading: 'Permisos',
+    names: {
+      overlay: 'Sobre otras apps',
+      capture: 'Captura de pantalla',
+      notifications: 'Notificaciones',
+      location: 'Ubicación',
+    },
+    values: { ask: 'Preguntar', granted: 'Sí', denied: 'No', unsupported: 'No existe' },
+  },
+  device: {
+    heading: 'Teléfono',
+    region: 'Región',
+    regions: { MX: 'México', AR: 'Argentina' },
+    language: 'Idioma',
+    offline: 'Sin conexión',
+    locked: 'Pantalla bloqueada',
+  },
+  clock: {
+    heading: 'Reloj',
+    steps: { seconds: '+20 s', minutes: '+15 min', hour: '+1 h', day: '+1 día' },
+    dateTime: 'Fecha y hora',
+    set: 'Cambiar',
+    frozen: 'Reloj detenido',
+  },
+  checkout: {
+    title: 'Pago de prueba',
+    explanation: 'Aquí no se cobra nada. Elige cómo termina el pago en curso.',
+    outcomes: { approved: 'Pagar', pending: 'Dejar pendiente', rejected: 'Rechazar' },
+  },
+  system: {
+    prompts: {
+      capture: '¿Compartir toda tu pantalla con Rinde?',
+      notifications: '¿Permitir que Rinde te envíe notificaciones?',
+      location: '¿Permitir que Rinde acceda a tu ubicación aproximada?',
+    },
+    allow: 'Permitir',
+    deny: 'No permitir',
+    settingsTitle: 'Permisos de Rinde',
+    browserTitle: 'Navegador',
+    externalPage: 'La página se abrió en otra pestaña. Vuelve cuando termines.',
+    missingPage: 'Esta página viene del servidor, que solo arranca con DATABASE_URL.',
+    unlock: 'Desbloquear',
+    bubble: 'Burbuja',
+    rideApp: 'App de viajes',
+  },
+};
+
+export type PanelMessages = typeof spanish;

@@ -45,7 +45,7 @@ export function startServices(ports: Ports) {
 
   const backup = createBackupService({ ...common, account });
   const deletion = createDeletionService({ ...common, account, session, stations });
-  startSyncScheduler({ store, backup, sessionLog });
+  startSyncScheduler({ store, account, backup, sessionLog });
   startServerRefresh({ ...common, account, backup, deletion, entitlement });
 
   return {

@@ -3,7 +3,6 @@ import type { Messages } from '../es';
 export const account: Messages['account'] = {
   title: 'Account',
   accountAndBackup: 'Account and backup',
-  restoreLink: 'I have an account',
   failures: {
     unreachable: 'No connection. Check your internet and try again.',
     unauthorized: 'You were signed out on this phone. Sign in again.',

@@ -1,7 +1,6 @@
 export const account = {
   title: 'Cuenta',
   accountAndBackup: 'Cuenta y respaldo',
-  restoreLink: 'Ya tengo cuenta',
   failures: {
     unreachable: 'No hay conexión. Revisa tu internet e intenta de nuevo.',
     unauthorized: 'Se cerró tu cuenta en este teléfono. Vuelve a entrar.',

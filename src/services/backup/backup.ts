@@ -67,26 +67,24 @@ export function createBackupService({ backups, store, settings, account }: Depen
     return syncBackup();
   }
 
+  /** Reads only memory. */
+  function getSyncState() {
+    const { runningSync, ...state } = currentState;
+    return { ...state, isSyncing: runningSync !== null };
+  }
+
+  const hasChanges = () => listPushableChanges({ backupStore, settings, cursor }, 1).length > 0;
+
   /** Null when signed out. */
   function getStatus() {
     const userId = account.getUserId();
     if (userId === null) return null;
-    const position = cursor.getPosition();
-    const { savedAt, isRestoreIncomplete, corruptUnits } =
-      position.userId === userId ? position : INITIAL_POSITION;
-    const { runningSync, ...state } = currentState;
-    const hasChanges = listPushableChanges({ backupStore, settings, cursor }, 1).length > 0;
-    return {
-      ...state,
-      savedAt,
-      isRestoreIncomplete,
-      corruptUnits,
-      hasChanges,
-      isSyncing: runningSync !== null,
-    };
+    const storedPosition = cursor.getPosition();
+    const position = storedPosition.userId === userId ? storedPosition : INITIAL_POSITION;
+    return { ...position, ...getSyncState(), hasChanges: hasChanges() };
   }
 
-  return { syncBackup, replaceCorruptUnits, getStatus };
+  return { syncBackup, replaceCorruptUnits, getSyncState, hasChanges, getStatus };
 }
 
 export type BackupService = ReturnType<typeof createBackupService>;

@@ -26,8 +26,7 @@ const VehicleType = type.enumerated(...VEHICLE_TYPES);
 const FuelType = type.enumerated(...FUEL_TYPES);
 const ReceiptUse = type("'chargeDay' | 'recordOnly'");
 
-/** An unknown field is refused, because storing the record and uploading it again would drop that field. */
-const StampedRecord = type({ '+': 'reject', changedAt: EpochMsField });
+const StampedRecord = type({ changedAt: EpochMsField });
 
 const PREFERENCE_VALUES: { [Name in keyof Preferences]: type.Any<Preferences[Name]> } = {
   country: CountryField,
@@ -112,19 +111,20 @@ const Expense = StampedRecord.merge({
 
 const Tombstone = StampedRecord.merge({ recordKey: RecordKey });
 
+// An unknown field is refused, because storing the record and uploading it again would drop that field.
 export const SettingsContent = type({
-  '+': 'reject',
   preferences: Preference.array(),
   vehicles: Vehicle.array(),
   fuelPrices: FuelPrice.array(),
   tombstones: Tombstone.merge({ tableName: type.enumerated(...SETTINGS_TABLE_NAMES) }).array(),
-});
+}).onDeepUndeclaredKey('reject');
 
 export const DayContent = type({
-  '+': 'reject',
   plans: Plan.array().atMostLength(1),
   sessions: Session.array(),
   trips: Trip.array(),
   expenses: Expense.array(),
   tombstones: Tombstone.merge({ tableName: type.enumerated(...DAY_TABLE_NAMES) }).array(),
-}).narrow(({ plans, sessions, trips }) => plans.length === 1 || sessions.length + trips.length === 0);
+})
+  .onDeepUndeclaredKey('reject')
+  .narrow(({ plans, sessions, trips }) => plans.length === 1 || sessions.length + trips.length === 0);

@@ -1,0 +1,167 @@
+import { describe, expect, vi } from 'vitest';
+import { BACKUP_LIMITS } from '../../../contract/backups';
+import {
+  addTrip,
+  dumpRecords,
+  enterForeground,
+  holdNextReply,
+  recordDays,
+  signIn,
+  startBackedUpApp,
+  startRestoredApp,
+} from '../../support/account';
+import { test } from '../../support/account-test';
+import { startApp, type TestApp } from '../../support/app';
+import { addExpense, completeOnboarding, getNetPesos, planDay } from '../../support/driver';
+
+function recordProgress({ changes, backup }: TestApp): Set<string> {
+  const steps = new Set<string>();
+  changes.subscribe(() => {
+    const progress = backup.getStatus()?.progress;
+    if (progress) steps.add(`${progress.direction} ${progress.doneUnitCount}/${progress.totalUnitCount}`);
+  });
+  return steps;
+}
+
+describe('upload', () => {
+  test('only the day that changed goes up, in under 100 kB', async ({ server }) => {
+    const app = await startBackedUpApp(server, 60);
+    planDay(app);
+    await app.backup.syncBackup();
+    const pushUnits = vi.spyOn(server.ports.backups, 'pushUnits');
+    for (let index = 0; index < 40; index += 1) addTrip(app);
+    await app.backup.syncBackup();
+
+    const pushes = pushUnits.mock.calls.map(([, push]) => push);
+    expect(pushes.flatMap(({ units }) => units.map(({ key }) => key))).toEqual([app.days.getCurrentDate()]);
+    expect(JSON.stringify(pushes).length).toBeLessThan(100_000);
+  });
+
+  test('the status gives the date of the backup', async ({ server }) => {
+    const { backup } = await startBackedUpApp(server, 1);
+
+    expect(backup.getStatus()).toMatchObject({ savedAt: server.ports.clock.getEpochMs(), hasChanges: false });
+  });
+
+  test('a change made during the upload goes up afterwards', async ({ server }) => {
+    const app = await startBackedUpApp(server, 1);
+    addExpense(app, 'toll', 30);
+    const releaseReply = holdNextReply(server.ports.backups, 'pushUnits');
+    await enterForeground(app);
+    addExpense(app, 'toll', 40);
+    await releaseReply();
+    await app.backup.syncBackup();
+
+    expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));
+  });
+
+  test('another account receives every day', async ({ server }) => {
+    const app = await startBackedUpApp(server, 30);
+    await app.account.signOut();
+    await signIn(app, server, 'other@example.com');
+
+    expect(server.findAccount('other@example.com').backup.units).toHaveLength(31);
+  });
+
+  test('a server that lost the backup receives every day again', async ({ server }) => {
+    const app = await startBackedUpApp(server, 3);
+    server.findAccount().backup = { country: null, savedAt: null, revision: 0, units: [] };
+    await app.backup.syncBackup();
+
+    expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));
+  });
+
+  test('the country can still change before the first record', async ({ server }) => {
+    const app = await startBackedUpApp(server, 0);
+    app.settings.saveCountry('AR');
+    addExpense(app, 'toll', 3000);
+    await app.backup.syncBackup();
+
+    expect(server.findAccount().backup.country).toBe('AR');
+  });
+
+  test('a day over the size limit is refused with that reason, and stays on the phone', async ({
+    server,
+  }) => {
+    const app = await startBackedUpApp(server, 1);
+    const note = 'ñ'.repeat(200);
+    const expenseCount = BACKUP_LIMITS.maxUnitBytes / Buffer.byteLength(note);
+    for (let index = 0; index < expenseCount; index += 1) addExpense(app, 'other', 1, { note });
+    await app.backup.syncBackup();
+
+    expect(app.backup.getStatus()).toMatchObject({ lastFailure: 'backupTooLarge', hasChanges: true });
+    expect(app.days.getCurrentDay().expenses).toHaveLength(expenseCount);
+  });
+
+  test('progress is reported for each batch', async ({ server }) => {
+    const app = await startBackedUpApp(server, 0);
+    recordDays(app, 59);
+    const steps = recordProgress(app);
+    await app.backup.syncBackup();
+
+    expect([...steps]).toEqual(['push 0/60', 'push 25/60', 'push 50/60']);
+  });
+});
+
+describe('restore', () => {
+  test('a new phone gets every record and skips onboarding', async ({ server }) => {
+    const oldPhone = await startBackedUpApp(server, 35);
+    const newPhone = await startRestoredApp(server);
+
+    expect(dumpRecords(newPhone)).toEqual(dumpRecords(oldPhone));
+    expect(newPhone.settings.isOnboarded()).toBe(true);
+  });
+
+  test('an empty phone leaves the backup unchanged', async ({ server }) => {
+    await startBackedUpApp(server, 3);
+    const expected = structuredClone(server.findAccount().backup);
+    await startRestoredApp(server);
+
+    expect(server.findAccount().backup).toEqual(expected);
+  });
+
+  test('progress is reported for each page', async ({ server }) => {
+    await startBackedUpApp(server, 24);
+    const newPhone = startApp(server.ports);
+    const steps = recordProgress(newPhone);
+    await signIn(newPhone, server);
+
+    expect([...steps]).toEqual(['pull 10/25', 'pull 20/25']);
+  });
+
+  test('a phone with records of the same day merges them under one plan', async ({ server }) => {
+    const secondPhone = startApp(server.ports);
+    completeOnboarding(secondPhone);
+    planDay(secondPhone);
+    addTrip(secondPhone);
+    await startBackedUpApp(server, 1);
+    await signIn(secondPhone, server);
+
+    expect(dumpRecords(secondPhone).plans).toHaveLength(1);
+    expect(getNetPesos(secondPhone)).toBe(3 * 76 - 50);
+  });
+
+  test('a backup of another country is refused, and both sides stay unchanged', async ({ server }) => {
+    await startBackedUpApp(server, 1);
+    const app = startApp(server.ports);
+    app.settings.saveCountry('AR');
+    addExpense(app, 'toll', 3000);
+    const getBothSides = () => structuredClone([dumpRecords(app), server.findAccount().backup]);
+    const expected = getBothSides();
+    await signIn(app, server);
+
+    expect(app.backup.getStatus().lastFailure).toBe('backupCountryMismatch');
+    expect(getBothSides()).toEqual(expected);
+  });
+
+  test('another country confirmed during the request refuses the backup too', async ({ server }) => {
+    await startBackedUpApp(server, 1);
+    const releaseReply = holdNextReply(server.ports.backups, 'pullPage');
+    const app = await startRestoredApp(server);
+    app.settings.saveCountry('AR');
+    await releaseReply();
+
+    expect(app.backup.getStatus().lastFailure).toBe('backupCountryMismatch');
+    expect(app.days.listRecordedDates()).toEqual([]);
+  });
+});

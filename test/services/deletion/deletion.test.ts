@@ -1,0 +1,115 @@
+import { describe, expect } from 'vitest';
+import {
+  DRIVER_EMAIL,
+  enterForeground,
+  flushPromises,
+  holdNextReply,
+  paySubscription,
+  type SharedServer,
+  signIn,
+  startBackedUpApp,
+} from '../../support/account';
+import { test } from '../../support/account-test';
+import { restartApp, type TestApp } from '../../support/app';
+import { addExpense, receiveOffer, startCapturingApp, startPlannedApp } from '../../support/driver';
+import { listLeftovers } from '../../support/leftovers';
+
+async function deleteAllData({ deletion }: TestApp): Promise<void> {
+  await deletion.deleteAllData();
+  await flushPromises();
+}
+
+test('nothing stays on the phone or on the server', async ({ server }) => {
+  const app = await startBackedUpApp(server, 2);
+  await paySubscription(app, server);
+  await app.ports.fileExporter.shareCsv('rinde.csv', 'net');
+  await deleteAllData(app);
+
+  expect(listLeftovers(app)).toEqual([]);
+  expect(server.findAccount()).toBeUndefined();
+});
+
+test('capture stops and waiting offers are dropped', async () => {
+  const app = await startCapturingApp();
+  receiveOffer(app);
+  receiveOffer(app, { fare: 120 });
+  await deleteAllData(app);
+  app.ports.offerReader.emitSignal({ code: 'tick' });
+
+  expect(app.session.getState()).toBe('idle');
+  expect(app.offers.listWaitingOffers()).toEqual([]);
+  expect(listLeftovers(app)).toEqual([]);
+});
+
+describe('a reply that arrives afterwards writes nothing', () => {
+  test.for([
+    ['backups', 'pullPage'],
+    ['backups', 'pushUnits'],
+    ['billing', 'getStatus'],
+    ['accounts', 'mergeTrialDates'],
+  ])('%s.%s', async ([portName, methodName], { server }) => {
+    await startBackedUpApp(server, 2);
+    const app = startPlannedApp(server.ports);
+    const releaseReply = holdNextReply(server.ports[portName], methodName);
+    await signIn(app, server);
+    await deleteAllData(app);
+    await releaseReply();
+
+    expect(listLeftovers(app)).toEqual([]);
+  });
+
+  test('accounts.verifyCode', async ({ server }) => {
+    const app = startPlannedApp(server.ports);
+    await app.account.requestCode(DRIVER_EMAIL);
+    const releaseReply = holdNextReply(server.ports.accounts, 'verifyCode');
+    void app.account.signIn(DRIVER_EMAIL, server.state.codesByEmail[DRIVER_EMAIL].code);
+    await deleteAllData(app);
+    await releaseReply();
+
+    expect(listLeftovers(app)).toEqual([]);
+  });
+});
+
+describe('offline', () => {
+  async function deleteOffline(server: SharedServer): Promise<TestApp> {
+    const app = await startBackedUpApp(server, 2);
+    server.setOffline(true);
+    await deleteAllData(app);
+    server.setOffline(false);
+    return app;
+  }
+
+  test('the phone is wiped at once, except for the token', async ({ server }) => {
+    const app = await deleteOffline(server);
+
+    expect(listLeftovers(app)).toEqual(['pendingDeletionToken']);
+    expect([...app.ports.secretStore.secrets.values()]).toEqual(server.findAccount().tokens);
+    expect(app.account.isDeletionPending()).toBe(true);
+  });
+
+  test('the account is deleted at the next launch', async ({ server }) => {
+    const app = restartApp(await deleteOffline(server));
+    await flushPromises();
+
+    expect(server.findAccount()).toBeUndefined();
+    expect(listLeftovers(app)).toEqual([]);
+  });
+
+  test('an account that is already gone ends the retries', async ({ server }) => {
+    const app = await deleteOffline(server);
+    delete server.state.accountsByEmail[DRIVER_EMAIL];
+    await enterForeground(app);
+
+    expect(listLeftovers(app)).toEqual([]);
+    expect(app.account.isDeletionPending()).toBe(false);
+  });
+
+  test('signing in again gives a fresh account, which the old request never deletes', async ({ server }) => {
+    const app = await deleteOffline(server);
+    await signIn(app, server);
+    const { date } = addExpense(app, 'toll', 10);
+    await enterForeground(app);
+
+    expect(server.findAccount().backup.units.map(({ key }) => key)).toEqual([date]);
+  });
+});

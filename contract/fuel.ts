@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import type { CountryCode } from '../src/domain/countries';
 import type { FuelSnapshot } from '../src/domain/stations/snapshot';
-import { CountryField, EpochMsField } from './fields';
+import { CountryField, EpochMsField, LocalDateField } from './fields';
 
 /** A GET without a session. It answers 304 when `If-None-Match` holds the current `ETag`. */
 export const FUEL_SNAPSHOT_ROUTE = '/v1/fuel/:country';
@@ -12,9 +12,7 @@ export function getFuelSnapshotPath(country: CountryCode): string {
 
 const PriceColumns = type({
   centavos: '(number.integer > 0 | null)[]',
-  'dates?': type(/^\d{4}-\d{2}-\d{2}$/)
-    .or('null')
-    .array(),
+  'dates?': LocalDateField.or('null').array(),
 });
 
 function hasEqualColumnLengths({ ids, names, latitudes, longitudes, prices }: FuelSnapshot): boolean {

@@ -55,7 +55,7 @@ const SHIFT_FORMAT = createEnumFormat(['diurno', 'nocturno']);
 const MAX_PRICE_AGE_DAYS = 60;
 const UTC_OFFSET_MS = -3 * MS_PER_HOUR;
 
-export function toArgentineDate(epochMs: number): LocalDate {
+function toArgentineDate(epochMs: number): LocalDate {
   return new Date(epochMs + UTC_OFFSET_MS).toISOString().slice(0, 10);
 }
 
@@ -94,12 +94,12 @@ function isPreferred(report: PriceReport, other: PriceReport): boolean {
 }
 
 function readReport(
-  { cells, line }: CsvRecord<Column>,
+  { getCell, line }: CsvRecord<Column>,
   reader: FieldReader,
   currentDates: DateRange,
 ): PriceReport | null {
   const readCell = <Value>(column: Column, format: FieldFormat<Value>) =>
-    reader.readField(column, cells[column], format, line);
+    reader.readField(column, getCell(column), format, line);
 
   const id = readCell('idempresa', ID_FORMAT);
   const productId = readCell('idproducto', ID_FORMAT);
@@ -112,18 +112,22 @@ function readReport(
 
   const isCurrent = date >= currentDates.from && date <= currentDates.to;
   return {
-    station: { id, name: formatStationName(cells), position: { latitude, longitude } },
+    station: {
+      id,
+      name: formatStationName(getCell('empresabandera'), getCell('direccion')),
+      position: { latitude, longitude },
+    },
     fuelType,
     isDayShift: shift === 'diurno',
-    timestamp: cells.fecha_vigencia,
+    timestamp: getCell('fecha_vigencia'),
     date,
     pricePerLitre: isCurrent ? readCell('precio', PRICE_FORMAT) : null,
   };
 }
 
-function formatStationName({ empresabandera, direccion }: Record<Column, string>): string {
-  const brand = BRAND_NAMES.get(empresabandera.trim().toUpperCase()) ?? formatCompanyName(empresabandera);
+function formatStationName(brandText: string, addressText: string): string {
+  const brand = BRAND_NAMES.get(brandText.trim().toUpperCase()) ?? formatCompanyName(brandText);
   // The feed gives street number 0 to an address that has none.
-  const address = formatProperName(direccion).replace(/ 0$/, '');
+  const address = formatProperName(addressText).replace(/ 0$/, '');
   return [brand, address].filter(Boolean).join(' · ');
 }

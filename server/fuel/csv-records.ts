@@ -1,48 +1,57 @@
 import { pipeline } from 'node:stream/promises';
-import { CsvError, type Info, parse } from 'csv-parse';
+import { CsvError, type Info, type Options, parse } from 'csv-parse';
 
 export interface CsvRecord<Column extends string> {
-  cells: Record<Column, string>;
+  getCell(column: Column): string;
   line: number;
 }
 
-/** Calls `onRecord` with the cells of `columns` in each row. Other columns are discarded unread. */
+const MALFORMED_MESSAGE = 'the CSV is malformed or truncated';
+
+const PARSER_OPTIONS: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  skip_records_with_empty_values: true,
+  // Lets a row of empty cells have any length. `readRow` checks the length of the others.
+  relax_column_count: true,
+  trim: true,
+};
+
+/** Calls `onRecord` with each row under the header, which must name all of `columns`. */
 export async function readCsvRecords<Column extends string>(
   text: AsyncIterable<string>,
   columns: readonly Column[],
   onRecord: (record: CsvRecord<Column>) => void,
 ): Promise<void> {
-  const parser = parse({
-    columns: (header: string[]) => selectColumns(header, columns),
-    record_delimiter: ['\r\n', '\n', '\r'],
-    skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    trim: true,
-    info: true,
-  });
+  let header: string[] = [];
+
+  /** Returns null, so that the parser buffers no output. */
+  function readRow(cells: string[], { lines: line }: Info): null {
+    if (header.length === 0) {
+      header = parseHeader(cells, columns);
+    } else if (cells.length === header.length) {
+      onRecord({ getCell: (column) => cells[header.indexOf(column)] ?? '', line });
+    } else {
+      throw new Error(
+        `${MALFORMED_MESSAGE}: line ${line} has ${cells.length} cells, expected ${header.length}`,
+      );
+    }
+    return null;
+  }
+
   try {
-    await pipeline(
-      text,
-      parser,
-      async (rows: AsyncIterable<{ record: Record<Column, string>; info: Info }>) => {
-        for await (const { record, info } of rows) onRecord({ cells: record, line: info.lines });
-      },
-    );
+    await pipeline(text, parse({ ...PARSER_OPTIONS, on_record: readRow }));
   } catch (error) {
-    throw error instanceof CsvError
-      ? new Error('the CSV is malformed or truncated', { cause: error })
-      : error;
+    throw error instanceof CsvError ? new Error(MALFORMED_MESSAGE, { cause: error }) : error;
   }
 }
 
-/** csv-parse omits a column whose name is `false`. */
-function selectColumns(header: string[], columns: readonly string[]): (string | false)[] {
-  const names = header.map((name) => name.trim().toLowerCase());
-  const missingColumns = columns.filter((column) => !names.includes(column));
+function parseHeader(cells: string[], columns: readonly string[]): string[] {
+  const header = cells.map((name) => name.trim().toLowerCase());
+  const missingColumns = columns.filter((column) => !header.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(`the first row lacks the comma-separated columns ${missingColumns.join(', ')}`);
   }
-  const repeatedColumn = columns.find((column) => names.indexOf(column) !== names.lastIndexOf(column));
+  const repeatedColumn = columns.find((column) => header.indexOf(column) !== header.lastIndexOf(column));
   if (repeatedColumn) throw new Error(`the first row repeats the column ${repeatedColumn}`);
-  return names.map((name) => columns.includes(name) && name);
+  return header;
 }

@@ -1,4 +1,6 @@
 import closeWithGrace from 'close-with-grace';
+import { COUNTRY_CODES } from '../src/domain/countries';
+import { createFuelJob } from './fuel/refresh';
 import { startJobs } from './jobs';
 import { createLogger } from './logger';
 import { createServer } from './server';
@@ -10,7 +12,10 @@ const logger = createLogger();
 
 async function runServer(settings: Settings): Promise<void> {
   const { app, services } = await createServer(settings, logger);
-  const stopJobs = startJobs(services.jobs, logger);
+  const fuelJobs = COUNTRY_CODES.map((country) =>
+    createFuelJob(country, services.fuelSnapshots, settings, logger),
+  );
+  const stopJobs = startJobs([...services.jobs, ...fuelJobs], logger);
   // Close hooks run in reverse order, so the jobs end before the database closes.
   app.addHook('onClose', stopJobs);
 

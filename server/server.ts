@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { registerAccountRoutes } from './accounts/routes';
 import { registerBackupRoutes } from './backups/routes';
 import { migrateDatabase } from './database/migrate';
+import { registerFuelRoutes } from './fuel/routes';
 import { createApp } from './http/create-app';
 import { registerPageRoutes } from './pages/routes';
 import { createServices, type Services } from './services';
@@ -30,6 +31,7 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
   registerAccountRoutes(app, services);
   registerSubscriptionRoutes(app, services);
   registerBackupRoutes(app, database);
+  registerFuelRoutes(app, services.fuelSnapshots);
   registerPageRoutes(app, services, settings);
   return { app, services };
 }

@@ -6,6 +6,7 @@ import { createSmtpCodeMailer } from './accounts/code-mailer';
 import { OneTimeCodes } from './accounts/one-time-codes';
 import { AdvisoryLocks } from './database/advisory-locks';
 import { Database } from './database/database';
+import { SnapshotStore } from './fuel/snapshot-store';
 import { RateLimiter } from './http/rate-limiter';
 import type { Job } from './jobs';
 import { createKeyedHash } from './keyed-hash';
@@ -26,6 +27,7 @@ export interface Services {
   plans: Plan[];
   subscriptions: SubscriptionService;
   cancellations: Cancellations;
+  fuelSnapshots: SnapshotStore;
   jobs: Job[];
 }
 
@@ -70,6 +72,7 @@ export function createServices(settings: Settings, logger: Logger): Services {
   const cancellations = new Cancellations(database, store, plans, logger);
   const subscriptions = new SubscriptionService(store, plans, locks, reconciler, cancellations);
 
+  const fuelSnapshots = new SnapshotStore(database);
   const jobs = [createSweepJob(store, reconciler, cancellations), createCleanupJob(codes, rateLimiter)];
-  return { database, locks, rateLimiter, codes, plans, subscriptions, cancellations, jobs };
+  return { database, locks, rateLimiter, codes, plans, subscriptions, cancellations, fuelSnapshots, jobs };
 }

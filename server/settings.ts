@@ -1,16 +1,22 @@
 import { type } from 'arktype';
+import ipaddr from 'ipaddr.js';
 import { COUNTRY_CODES, type CountryCode } from '../src/domain/countries';
 import { type Centavos, fromPesos } from '../src/domain/money';
 import { fail, type Result, succeed } from '../src/domain/result';
+import { FuelEnvironment } from './fuel/settings';
 
-const ProxyList = type('string').pipe((text) =>
-  text === 'none' ? [] : text.split(',').map((proxy) => proxy.trim()),
-);
+const ProxyList = type('string')
+  .pipe((text) => (text === 'none' ? [] : text.split(',').map((proxy) => proxy.trim())))
+  .narrow((proxies) =>
+    proxies.every((proxy) => proxy === 'loopback' || ipaddr.isValid(proxy) || ipaddr.isValidCIDR(proxy)),
+  );
 
-const ServerEnvironment = type({
+const ServerEnvironment = FuelEnvironment.merge({
   DATABASE_URL: type(/^postgres(?:ql)?:\/\//).describe('a postgres:// URL'),
   PUBLIC_URL: type('string.url.http').describe("this server's public https:// URL"),
-  TRUSTED_PROXIES: ProxyList.describe('the reverse proxies as IP addresses or CIDR ranges, or "none"'),
+  TRUSTED_PROXIES: ProxyList.describe(
+    'the reverse proxies as IP addresses or CIDR ranges, "loopback" or "none"',
+  ),
   HASH_SECRET: type('string >= 32').describe('a random string of at least 32 characters'),
   SMTP_URL: type(/^smtps?:\/\//).describe('an smtps:// or smtp:// URL'),
   MAIL_FROM: type('string.email').describe("the sender's e-mail address"),

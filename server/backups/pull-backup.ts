@@ -1,10 +1,12 @@
-import { BACKUP_LIMITS, type BackupPage } from '../../contract/backups';
+import type { BackupPage } from '../../contract/backups';
 import type { CountryCode } from '../../src/domain/countries';
 import type { Database, Queryable } from '../database/database';
 import { assertSameBackup, readBackupHead } from './backup-head';
 
-const MAX_PAGE_UNIT_COUNT = 200;
-const MAX_PAGE_BYTES = 2 * BACKUP_LIMITS.maxUnitBytes;
+/** Pages are small because the phone merges each one in a single synchronous transaction. */
+const MAX_PAGE_UNIT_COUNT = 25;
+/** A page ends with the unit that reaches this size. */
+const TARGET_PAGE_BYTES = 250_000;
 
 interface UnitRow {
   key: string;
@@ -20,8 +22,8 @@ function readUnitPage(transaction: Queryable, accountId: string, afterRevision: 
        SELECT *, sum(length(document)) OVER (ORDER BY revision) AS running_byte_count
        FROM backup_units WHERE account_id = $1 AND revision > $2 ORDER BY revision LIMIT $3
      ) AS units
-     WHERE running_byte_count <= $4 ORDER BY revision`,
-    [accountId, afterRevision, MAX_PAGE_UNIT_COUNT, MAX_PAGE_BYTES],
+     WHERE running_byte_count - length(document) < $4 ORDER BY revision`,
+    [accountId, afterRevision, MAX_PAGE_UNIT_COUNT, TARGET_PAGE_BYTES],
   );
 }
 

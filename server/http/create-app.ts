@@ -47,6 +47,10 @@ export async function createApp(
   app.setNotFoundHandler(() => {
     throw new ApiError('notFound', 'No route matches the method and path.');
   });
+  // Closing drops only idle connections. One that is busy then would delay the exit by the keep-alive timeout.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   return app;
 }

@@ -15,6 +15,8 @@ export function prepareErrorReply(error: FastifyError, reply: FastifyReply): Err
   const { code, message, retryAfterSeconds } = toApiError(error);
   reply.status(ERROR_STATUSES[code]);
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-  if (reply.statusCode >= 500) reply.log.error({ err: error }, 'request failed');
+  // A refused checkout can also come from a wrong setting, which only the provider's reason reveals.
+  if (reply.statusCode >= 500 || code === 'checkoutRefused')
+    reply.log.error({ err: error }, 'request failed');
   return { code, message };
 }

@@ -12,6 +12,7 @@ CREATE TABLE subscriptions (
   checkout_url text,
   mandate text NOT NULL DEFAULT 'pending' CHECK (mandate IN ('pending', 'authorized', 'paused', 'cancelled')),
   charges jsonb NOT NULL DEFAULT '[]',
+  charge_summary jsonb NOT NULL,
   changed_at timestamptz NOT NULL,
   next_check_at timestamptz
 );

@@ -1,5 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/units';
-import { addCalendarMonth, type Subscription } from './subscription';
+import { addCalendarMonths } from './charges';
+import type { Subscription } from './subscription';
 
 /** After this long, work that was claimed and then failed or was interrupted is due again. */
 const RETRY_DELAY_MS = 5 * MS_PER_MINUTE;
@@ -19,7 +20,7 @@ export function getNextCheckAt(
   nowMs: number,
 ): Date | null {
   const lastCharge = charges.at(-1);
-  const renewalAt = lastCharge?.outcome === 'approved' ? addCalendarMonth(lastCharge.dueAt) : 0;
+  const renewalAt = lastCharge?.outcome === 'approved' ? addCalendarMonths(lastCharge.dueAt, 1) : 0;
   if (renewalAt > nowMs) return new Date(Math.min(renewalAt, nowMs + REFUND_CHECK_INTERVAL_MS));
 
   const waitedMs = nowMs - Math.max(changedAt.getTime(), lastCharge?.dueAt ?? 0, renewalAt);

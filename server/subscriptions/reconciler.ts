@@ -2,10 +2,11 @@ import type { Logger } from 'pino';
 import { COUNTRIES } from '../../src/domain/countries';
 import { MS_PER_DAY } from '../../src/domain/units';
 import type { AdvisoryLocks } from '../database/advisory-locks';
+import { type Charge, summarizeCharges } from './charges';
 import { getNextCheckAt } from './check-schedule';
 import type { Checkout, Invoice, PaymentOutcome, PaymentProvider } from './payment-provider';
 import { getPlan, type Plan } from './plans';
-import type { Charge, Subscription } from './subscription';
+import type { Subscription } from './subscription';
 import type { SubscriptionKey, SubscriptionStore } from './subscription-store';
 
 /** The month of an older charge is over, so its payment is not read again. */
@@ -55,9 +56,18 @@ export class Reconciler {
         outcome: await this.readOutcome(provider, subscription, invoice),
       })),
     );
+    const chargeSummary = summarizeCharges(charges);
     const changedAt = mandate === subscription.mandate ? subscription.changedAt : new Date();
     const nextCheckAt = getNextCheckAt({ mandate, charges, changedAt }, Date.now());
-    const reconciled = { ...subscription, ...checkout, mandate, charges, changedAt, nextCheckAt };
+    const reconciled = {
+      ...subscription,
+      ...checkout,
+      mandate,
+      charges,
+      chargeSummary,
+      changedAt,
+      nextCheckAt,
+    };
     await this.store.update(reconciled);
     return reconciled;
   }

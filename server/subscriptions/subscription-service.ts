@@ -4,10 +4,11 @@ import type { AdvisoryLocks } from '../database/advisory-locks';
 import { ApiError } from '../http/api-error';
 import type { Cancellations } from './cancellations';
 import { getNextCheckAt } from './check-schedule';
+import { deriveStatus } from './derive-status';
 import type { Checkout, WebhookRequest } from './payment-provider';
 import { getPlan, type Plan } from './plans';
 import type { Reconciler } from './reconciler';
-import { deriveStatus, type Subscription } from './subscription';
+import type { Subscription } from './subscription';
 import type { NewSubscription, SubscriptionStore } from './subscription-store';
 
 function hasSameTerms(first: NewSubscription, second: NewSubscription): boolean {

@@ -1,11 +1,13 @@
 import { createUnauthorizedError } from '../accounts/sessions';
 import type { Database } from '../database/database';
+import { summarizeCharges } from './charges';
 import { getRetryAt } from './check-schedule';
-import type { Subscription, SubscriptionSummary } from './subscription';
+import type { SubscriptionSummary } from './derive-status';
+import type { Subscription } from './subscription';
 
 const COLUMNS = `id, account_id AS "accountId", country, payer_email AS "payerEmail", price_centavos AS price,
-  provider_id AS "providerId", checkout_url AS "checkoutUrl", mandate, charges, changed_at AS "changedAt",
-  next_check_at AS "nextCheckAt"`;
+  provider_id AS "providerId", checkout_url AS "checkoutUrl", mandate, charges,
+  charge_summary AS "chargeSummary", changed_at AS "changedAt", next_check_at AS "nextCheckAt"`;
 
 export type SubscriptionKey = Pick<Subscription, 'id' | 'accountId'>;
 export type NewSubscription = Pick<Subscription, 'accountId' | 'country' | 'payerEmail' | 'price'>;
@@ -26,7 +28,8 @@ export class SubscriptionStore {
   /** Oldest first. Authenticates in the same query, because every launch of the app asks for the status. */
   async listBySession(tokenHash: Buffer): Promise<SummaryRow[]> {
     const rows = await this.database.query<SummaryRow | { id: null }>(
-      `SELECT id, mandate, charges, next_check_at <= $2 AS "isCheckDue"
+      `SELECT id, provider_id AS "providerId", mandate, charge_summary AS "chargeSummary",
+         next_check_at <= $2 AS "isCheckDue"
        FROM sessions LEFT JOIN subscriptions USING (account_id)
        WHERE token_hash = $1 ORDER BY sequence_number`,
       [tokenHash, new Date()],
@@ -53,22 +56,26 @@ export class SubscriptionStore {
 
   async insert({ accountId, country, payerEmail, price }: NewSubscription): Promise<Subscription> {
     const [subscription] = await this.database.query<Subscription>(
-      `INSERT INTO subscriptions (account_id, country, payer_email, price_centavos, changed_at, next_check_at)
-       SELECT id, $2, $3, $4, $5, $6 FROM accounts WHERE id = $1
+      `INSERT INTO subscriptions (
+         account_id, country, payer_email, price_centavos, charge_summary, changed_at, next_check_at
+       )
+       SELECT id, $2, $3, $4, $5, $6, $7 FROM accounts WHERE id = $1
        RETURNING ${COLUMNS}`,
-      [accountId, country, payerEmail, price, new Date(), getRetryAt(Date.now())],
+      [accountId, country, payerEmail, price, summarizeCharges([]), new Date(), getRetryAt(Date.now())],
     );
     if (!subscription) throw createUnauthorizedError();
     return subscription;
   }
 
   async update(subscription: Subscription): Promise<void> {
-    const { id, providerId, checkoutUrl, mandate, charges, changedAt, nextCheckAt } = subscription;
+    const { id, providerId, checkoutUrl, mandate, charges, chargeSummary, changedAt, nextCheckAt } =
+      subscription;
     await this.database.query(
       `UPDATE subscriptions
-       SET provider_id = $2, checkout_url = $3, mandate = $4, charges = $5, changed_at = $6, next_check_at = $7
+       SET provider_id = $2, checkout_url = $3, mandate = $4, charges = $5, charge_summary = $6,
+         changed_at = $7, next_check_at = $8
        WHERE id = $1`,
-      [id, providerId, checkoutUrl, mandate, JSON.stringify(charges), changedAt, nextCheckAt],
+      [id, providerId, checkoutUrl, mandate, JSON.stringify(charges), chargeSummary, changedAt, nextCheckAt],
     );
   }
 

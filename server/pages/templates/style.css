@@ -44,11 +44,8 @@ header {
   color: #ffffff;
 }
 
-header > * {
-  margin: 0;
-}
-
 h1 {
+  margin: 0;
   font-size: 1.625rem;
   line-height: 1.2;
 }
@@ -62,6 +59,10 @@ h2,
 
 p {
   margin: 12px 0;
+}
+
+header p {
+  margin: 0;
 }
 
 a {

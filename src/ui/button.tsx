@@ -6,10 +6,10 @@ import { PRESSED_OPACITY, radii, sizes, spacing } from './tokens';
 import { useColors, useToneColor } from './use-colors';
 
 const VARIANTS = {
-  primary: { fill: 'action', tone: 'onAction', textVariant: 'heading' },
-  secondary: { fill: 'surface', tone: 'action', textVariant: 'strong' },
-  destructive: { fill: 'surface', tone: 'negative', textVariant: 'strong' },
-  plain: { fill: null, tone: 'action', textVariant: 'strong' },
+  primary: { fill: 'action', tone: 'onAction' },
+  secondary: { fill: 'surface', tone: 'action' },
+  destructive: { fill: 'surface', tone: 'negative' },
+  plain: { fill: null, tone: 'action' },
 } as const;
 
 interface ButtonProps {
@@ -28,7 +28,7 @@ export type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 export function Button(props: ButtonProps) {
   const { label, accessibilityLabel = label, onPress, variant = 'primary', icon, isBusy, isDisabled } = props;
-  const { fill, tone, textVariant } = VARIANTS[variant];
+  const { fill, tone } = VARIANTS[variant];
   const colors = useColors();
   const contentColor = useToneColor(tone);
 
@@ -48,7 +48,7 @@ export function Button(props: ButtonProps) {
     >
       {isBusy && <ActivityIndicator aria-hidden color={contentColor} />}
       {icon && !isBusy && <Icon icon={icon} tone={tone} />}
-      <Text variant={textVariant} tone={tone} align="center" style={styles.label}>
+      <Text variant="button" tone={tone} align="center" style={styles.label}>
         {label}
       </Text>
     </Pressable>

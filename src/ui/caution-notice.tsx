@@ -14,12 +14,13 @@ interface CautionNoticeProps {
 }
 
 export function CautionNotice({ title, message, actions }: CautionNoticeProps) {
+  const isInline = !message && actions?.length === 1;
   return (
     <PanelColorsContext value={cautionColors}>
-      <View role="alert" aria-live="polite" style={styles.notice}>
-        <View style={styles.titleLine}>
+      <View role="alert" aria-live="polite" style={[styles.notice, isInline && styles.inlineNotice]}>
+        <View style={[styles.titleLine, isInline && styles.fill]}>
           <Icon icon={TriangleAlert} />
-          <Text variant="strong" style={styles.title}>
+          <Text variant="strong" style={styles.fill}>
             {title}
           </Text>
         </View>
@@ -53,14 +54,15 @@ function NoticeButton({ label, onPress, isSuggested }: Action & { isSuggested: b
 
 const styles = StyleSheet.create({
   notice: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: cautionColors.background,
   },
+  inlineNotice: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: spacing.md },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
-  title: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  fill: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
     flexGrow: 1,
     flexShrink: 1,

@@ -60,11 +60,12 @@ export function ScreenLayout({
 type HeaderProps = Pick<ScreenLayoutProps, 'title' | 'subtitle' | 'backAction' | 'headerAction'>;
 
 function Header({ title, subtitle, backAction, headerAction }: HeaderProps) {
+  const colors = useColors();
   return (
-    <View style={[styles.header, backAction && styles.headerWithBack]}>
+    <View style={[styles.header, backAction && styles.headerWithBack, { borderColor: colors.hairline }]}>
       {backAction && <IconButton icon={ArrowLeft} {...backAction} />}
-      <View style={styles.fill}>
-        <Text role="heading" variant={backAction || subtitle ? 'heading' : 'title'}>
+      <View style={[styles.fill, !backAction && styles.topLevelTitles]}>
+        <Text role="heading" variant={backAction ? 'heading' : 'title'}>
           {title}
         </Text>
         {subtitle ? (
@@ -81,21 +82,23 @@ function Header({ title, subtitle, backAction, headerAction }: HeaderProps) {
 /** The `contentContainerStyle` of a list that fills a screen. */
 export const listContentStyle = {
   paddingHorizontal: PAGE_MARGIN,
-  paddingTop: spacing.xs,
+  paddingTop: spacing.md,
   paddingBottom: spacing.lg,
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
-    minHeight: sizes.target + spacing.xs,
+    minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingRight: spacing.xs,
     paddingLeft: PAGE_MARGIN,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
   headerWithBack: { paddingLeft: spacing.xs },
+  topLevelTitles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   content: { ...listContentStyle, gap: spacing.lg },
   footer: {
     gap: spacing.sm,

@@ -5,7 +5,7 @@ import { SignPanel } from './sign-panel';
 import { Text } from './text';
 import { sizes, spacing } from './tokens';
 
-interface SignMessageProps {
+export interface SignMessageProps {
   icon: LucideIcon;
   title: string;
   message: string;

@@ -31,7 +31,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Toasts cover the header, which keeps them clear of the main figure, the main action and the keyboard. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top} />;
+  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top + spacing.xs} />;
 }
 
 function ToastBar({

@@ -89,6 +89,7 @@ export const textVariants = {
   figure: { fontFamily: fontFamilies.extraBold, fontSize: 56, lineHeight: 71 },
   title: { fontFamily: fontFamilies.extraBold, fontSize: 26, lineHeight: 34 },
   heading: { fontFamily: fontFamilies.extraBold, fontSize: 19, lineHeight: 26 },
+  button: { fontFamily: fontFamilies.extraBold, fontSize: 17, lineHeight: 23 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 23 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },

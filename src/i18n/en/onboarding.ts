@@ -3,10 +3,10 @@ import type { Messages } from '../es';
 export const onboarding: Messages['onboarding'] = {
   step: (stepNumber, stepCount) => `Step ${stepNumber} of ${stepCount}`,
   welcome: {
-    headline: 'What you really keep',
+    headline: { title: 'What you really keep', message: 'For Uber and DiDi drivers.' },
     verdict: {
       title: 'See if a trip is worth it',
-      message: 'Every Uber and DiDi offer in green or red, after fuel.',
+      message: 'Green or red, after fuel.',
     },
     goal: { title: 'Reach your goal', message: 'Always know how much is missing.' },
     books: { title: 'Honest books', message: 'Your real profit at the end of the day.' },
@@ -75,8 +75,8 @@ export const onboarding: Messages['onboarding'] = {
     fuelType: 'Fuel type',
     consumption: (unit) => `Km per ${unit}`,
     consumptionHints: {
-      car: 'What it does in town. A car usually does 10 to 16.',
-      motorcycle: 'What it does in town. A motorcycle usually does 30 to 45.',
+      car: 'In town, a car usually does 10 to 16.',
+      motorcycle: 'In town, a motorcycle usually does 30 to 45.',
     },
     pastTripsUnchanged: 'Trips that you already saved stay as they are.',
     saved: 'Vehicle saved',

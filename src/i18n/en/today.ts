@@ -61,7 +61,7 @@ export const today: Messages['today'] = {
     count: (count) => `${count} ${count === 1 ? 'offer' : 'offers'} to confirm`,
     review: 'Review',
     instructions: 'Once parked, mark the ones you took. Only those count toward your goal.',
-    details: (distance, duration, net) => `${distance} · ${duration} · ${net} net`,
+    net: (amount) => `${amount} net`,
     discard: 'Discard',
     discardAll: 'Discard all',
     discarded: (count) => (count === 1 ? 'Offer discarded' : `${count} offers discarded`),

@@ -1,10 +1,10 @@
 export const onboarding = {
   step: (stepNumber: number, stepCount: number) => `Paso ${stepNumber} de ${stepCount}`,
   welcome: {
-    headline: 'Lo que de verdad te queda',
+    headline: { title: 'Lo que de verdad te queda', message: 'Para quien maneja Uber o DiDi.' },
     verdict: {
       title: 'Mira si el viaje conviene',
-      message: 'Cada oferta de Uber y DiDi, en verde o rojo, ya sin el combustible.',
+      message: 'Verde o rojo, ya sin el combustible.',
     },
     goal: { title: 'Llega a tu meta', message: 'Siempre sabes cuánto te falta.' },
     books: { title: 'Cuentas claras', message: 'Tu ganancia real al final del día.' },
@@ -73,8 +73,8 @@ export const onboarding = {
     fuelType: 'Combustible',
     consumption: (unit: string) => `Kilómetros por ${unit}`,
     consumptionHints: {
-      car: 'Lo que rinde en ciudad. Un auto suele dar de 10 a 16.',
-      motorcycle: 'Lo que rinde en ciudad. Una moto suele dar de 30 a 45.',
+      car: 'En ciudad, un auto suele dar de 10 a 16.',
+      motorcycle: 'En ciudad, una moto suele dar de 30 a 45.',
     },
     pastTripsUnchanged: 'Los viajes que ya guardaste no cambian.',
     saved: 'Vehículo guardado',

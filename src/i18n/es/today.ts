@@ -59,7 +59,7 @@ export const today = {
     count: (count: number) => `${count} ${count === 1 ? 'oferta' : 'ofertas'} por confirmar`,
     review: 'Revisar',
     instructions: 'Ya estacionado, marca las que tomaste. Solo esas cuentan para tu meta.',
-    details: (distance: string, duration: string, net: string) => `${distance} · ${duration} · ${net} libres`,
+    net: (amount: string) => `${amount} libres`,
     discard: 'Descartar',
     discardAll: 'Descartar todas',
     discarded: (count: number): string =>

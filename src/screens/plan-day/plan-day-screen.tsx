@@ -46,7 +46,6 @@ export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
           label={text.goal}
           inputMode="decimal"
           prefix="$"
-          selectTextOnFocus
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('plannedHours')}
@@ -57,7 +56,6 @@ export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
           label={text.hours}
           inputMode="decimal"
           suffix="h"
-          selectTextOnFocus
         />
       </Columns>
       <Text variant="caption" tone="secondary">

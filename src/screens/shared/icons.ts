@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bubbles from 'lucide-react-native/icons/bubbles';
 import Car from 'lucide-react-native/icons/car';
-import Check from 'lucide-react-native/icons/check';
 import Construction from 'lucide-react-native/icons/construction';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Fuel from 'lucide-react-native/icons/fuel';
@@ -10,7 +9,8 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Motorbike from 'lucide-react-native/icons/motorbike';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import X from 'lucide-react-native/icons/x';
+import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ExpenseCategory } from '../../domain/expense';
 import type { VehicleType } from '../../domain/vehicle';
 
@@ -28,6 +28,6 @@ export const EXPENSE_ICONS: Record<ExpenseCategory, LucideIcon> = {
 };
 
 export const VERDICT_ICONS = {
-  green: { icon: Check, tone: 'positive' },
-  red: { icon: X, tone: 'negative' },
+  green: { icon: ThumbsUp, tone: 'positive' },
+  red: { icon: ThumbsDown, tone: 'negative' },
 } as const;

@@ -1,4 +1,5 @@
 /** Joins the details that are present into one subtitle. */
 export function joinDetails(details: (string | false | null)[]): string {
-  return details.filter(Boolean).join(' · ');
+  // Overpass's middle dot has no advance width, so it touches the text after it.
+  return details.filter(Boolean).join(' • ');
 }

@@ -31,6 +31,7 @@ export function TripRow({ trip }: { trip: Trip }) {
       ])}
       value={formatMoney(outcome.net)}
       valueTone={outcome.net < 0 ? 'negative' : 'default'}
+      trailing={null}
       onPress={() => navigation.navigate('Trip', { id: trip.id })}
     />
   );
@@ -49,6 +50,7 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
       subtitle={joinDetails([!isCharged && records.notCharged, expense.note])}
       value={isCharged ? formatDeduction(expense.amount) : formatMoney(expense.amount)}
       valueTone={isCharged ? 'default' : 'secondary'}
+      trailing={null}
       onPress={() => navigation.navigate('Expense', { id: expense.id })}
     />
   );

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { GoalProgress } from '../../domain/goal';
 import type { Centavos } from '../../domain/money';
 import { Columns } from '../../ui/columns';
-import { Icon } from '../../ui/icon';
 import { RoadProgress } from '../../ui/road-progress';
 import { SignPanel } from '../../ui/sign-panel';
 import { Statistic } from '../../ui/statistic';
-import { Text } from '../../ui/text';
-import { spacing } from '../../ui/tokens';
+import { StatusLine } from '../../ui/status-line';
 import { useLocalization } from '../shared/use-localization';
 
 /** Leads with the remaining amount while there is one to earn, and with the net after that. */
@@ -39,10 +37,7 @@ export function GoalSign({ progress, net }: { progress: GoalProgress; net: Centa
       <Columns>
         {isGoalReached ? (
           <View style={styles.goalReached}>
-            <Icon icon={CircleCheck} tone="positive" />
-            <Text variant="strong" tone="positive" style={styles.goalReachedText}>
-              {today.goalReached}
-            </Text>
+            <StatusLine icon={CircleCheck} tone="positive" title={today.goalReached} />
           </View>
         ) : (
           <Statistic {...secondary} />
@@ -54,6 +49,5 @@ export function GoalSign({ progress, net }: { progress: GoalProgress; net: Centa
 }
 
 const styles = StyleSheet.create({
-  goalReached: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  goalReachedText: { flex: 1 },
+  goalReached: { flexGrow: 1, justifyContent: 'center' },
 });

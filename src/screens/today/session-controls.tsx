@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { useCaptureRequest } from '../session-start/use-capture-request';
@@ -37,22 +37,27 @@ export function SessionControls({ onStopped }: { onStopped(): void }) {
     if (runWrite(session.stopSession)) onStopped();
   }
 
-  if (state === 'idle') return <Button icon={Play} label={text.start} onPress={startSession} />;
+  if (state === 'idle') return <Button icon={CirclePlay} label={text.start} onPress={startSession} />;
   return (
     <>
       <SessionStateLine state={state} />
       <Columns>
         {state === 'paused' ? (
-          <Button icon={Play} label={text.resume} isBusy={captureRequest.isPending} onPress={resumeSession} />
+          <Button
+            icon={CirclePlay}
+            label={text.resume}
+            isBusy={captureRequest.isPending}
+            onPress={resumeSession}
+          />
         ) : (
           <Button
-            icon={Pause}
+            icon={CirclePause}
             label={text.pause}
             variant="secondary"
             onPress={() => runWrite(session.pauseSession)}
           />
         )}
-        <Button icon={Square} label={text.stop} variant="secondary" onPress={stopSession} />
+        <Button icon={CircleStop} label={text.stop} variant="secondary" onPress={stopSession} />
       </Columns>
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { IconButton } from '../../ui/icon-button';
-import { SignMessage } from '../../ui/sign-message';
+import { OverheadSign } from '../../ui/overhead-sign';
 import { AccountNotices } from '../account/account-notices';
 import { RecordList } from '../shared/record-list';
 import { Screen } from '../shared/screen';
@@ -40,7 +40,7 @@ export function TodayScreen() {
         {progress ? (
           <GoalSign progress={progress} net={day.totals.net} />
         ) : (
-          <SignMessage icon={Flag} {...today.noPlan} />
+          <OverheadSign icon={Flag} {...today.noPlan} />
         )}
         {isOpen && <Pace progress={progress} />}
         <SessionNotices />

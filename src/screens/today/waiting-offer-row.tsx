@@ -8,6 +8,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 import { VERDICT_ICONS } from '../shared/icons';
+import { joinDetails } from '../shared/join-details';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { useWrite } from '../shared/use-write';
@@ -33,11 +34,11 @@ export function WaitingOfferRow({ judgedOffer }: { judgedOffer: JudgedOffer }) {
         <View style={styles.texts}>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" tone="secondary">
-            {text.details(
+            {joinDetails([
               formatDistance(offer.distanceMetres),
               formatDuration(offer.durationMin * MS_PER_MINUTE),
-              formatMoney(offer.net),
-            )}
+              text.net(formatMoney(offer.net)),
+            ])}
           </Text>
         </View>
         <Text variant="strong">{formatTime(judgedAt)}</Text>

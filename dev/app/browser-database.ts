@@ -1,14 +1,14 @@
-import { createStore, get } from 'idb-keyval';
+import { get } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { Database } from '../../src/ports/database';
 import { createSqlJsDatabase } from '../../test/stand-ins/sql-js-database';
-import { DATABASE_LOCATION } from './database-location';
+import { DATABASE_LOCATION, openFileStore } from '../phone/phone-storage';
 
 /** SQLite in memory, copied to IndexedDB after each commit. */
 export async function openBrowserDatabase(): Promise<Database> {
-  const { databaseName, storeName, key } = DATABASE_LOCATION;
-  const fileStore = createStore(databaseName, storeName);
+  const { key } = DATABASE_LOCATION;
+  const fileStore = openFileStore();
   const [sqlJs, savedFile] = await Promise.all([
     initSqlJs({ locateFile: () => sqlJsWasmUrl }),
     get<Uint8Array>(key, fileStore),

@@ -19,6 +19,14 @@ export async function serveCore(socket: WebSocket): Promise<void> {
   }
 }
 
+/** Compiles while Metro starts, and prints why if it cannot. */
+export function precompileCore(): Promise<void> {
+  return startNextReaderHost().then(
+    (readerHost) => readerHost.close(),
+    (error: Error) => console.error(error.message),
+  );
+}
+
 /** Starts hosts one at a time, so that several tabs share the first compilation. */
 function startNextReaderHost(): Promise<ReaderHost> {
   const start = previousStart.then(startReaderHost, startReaderHost);

@@ -72,3 +72,7 @@ export function updateSettings(store: PhoneStore, changes: Partial<PhoneSettings
 export function isCoreUnavailable({ coreStatus }: PhoneState): boolean {
   return coreStatus === 'missingJdk' || coreStatus === 'failed';
 }
+
+export function isCardIgnored({ screen, app }: PhoneState): boolean {
+  return screen.type === 'rideApp' && app.stage !== 'capturing';
+}

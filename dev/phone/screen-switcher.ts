@@ -7,6 +7,9 @@ import type { NativeEvent, NativeEvents } from './native-events';
 import { isCoreUnavailable, type PhoneScreen, type PhoneStore } from './phone-state';
 
 const FRAME_WIDTH_PX = 720;
+const EMPTY_SVG = '<svg xmlns="http://www.w3.org/2000/svg"/>';
+
+const createSvgBlob = (svg: string) => new Blob([svg], { type: 'image/svg+xml' });
 
 /** Changes what the phone displays, and tells the core as Android would. */
 export function createScreenSwitcher(store: PhoneStore, core: CoreConnection, nativeEvents: NativeEvents) {
@@ -15,6 +18,7 @@ export function createScreenSwitcher(store: PhoneStore, core: CoreConnection, na
     if (previousScreen.type === 'rideApp') {
       URL.revokeObjectURL(previousScreen.imageUrl);
       core.sendCommand({ type: 'readFrame', lines: [], boxes: [] });
+      core.sendCommand({ type: 'setScreenBlack', isBlack: false });
     }
     if (screen.type === 'locked') core.sendCommand({ type: 'lockScreen' });
     core.sendCommand({ type: 'setAppCoversScreen', isCovering: screen.type === 'app' });
@@ -33,7 +37,7 @@ export function createScreenSwitcher(store: PhoneStore, core: CoreConnection, na
     const colorScheme = matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light';
     const { country } = store.getState().app;
     const card = drawCard({ offer, country, colorScheme, widthPx: FRAME_WIDTH_PX, isCutOff });
-    await showRideApp(new Blob([card.svg], { type: 'image/svg+xml' }), card);
+    await showRideApp(createSvgBlob(card.svg), card);
     if (isCoreUnavailable(store.getState()) && !isCutOff) nativeEvents.emit({ name: 'offer', body: offer });
   }
 
@@ -47,5 +51,11 @@ export function createScreenSwitcher(store: PhoneStore, core: CoreConnection, na
     if (wasRead && events.length === 0) store.setState({ screenshotStatus: 'noOffer' });
   }
 
-  return { showScreen, showCard, showScreenshot };
+  /** What capture delivers when the ride app protects its window. */
+  function showBlackScreen(): void {
+    showScreen({ type: 'rideApp', imageUrl: URL.createObjectURL(createSvgBlob(EMPTY_SVG)) });
+    core.sendCommand({ type: 'setScreenBlack', isBlack: true });
+  }
+
+  return { showScreen, showCard, showBlackScreen, showScreenshot };
 }

@@ -7,7 +7,6 @@
   min-width: 0;
   padding: 0 24px;
   overflow: auto;
-  color-scheme: light dark;
   background: var(--surface);
   color: var(--text);
   font:

@@ -1,11 +1,12 @@
-import { type DragEvent, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { isCardIgnored } from '../phone/phone-state';
 import { PhoneFrame } from './frame/phone-frame';
 import { Panel } from './panel/panel';
 import { usePhone, usePhoneState } from './phone-context';
 import './test-drive.css';
 
 export function TestDrive() {
-  const { store, showScreenshot } = usePhone();
+  const { store } = usePhone();
   const language = usePhoneState(({ app }) => app.language);
   const hasStarted = usePhoneState(
     ({ app, coreStatus }) => app.stage !== 'loading' && coreStatus !== 'starting',
@@ -19,26 +20,14 @@ export function TestDrive() {
 
   useEffect(
     () =>
-      store.subscribe(({ screen }, previous) => {
-        if (screen !== previous.screen) setPanelOpen(false);
+      store.subscribe((state, previous) => {
+        if (state.screen !== previous.screen && !isCardIgnored(state)) setPanelOpen(false);
       }),
     [store],
   );
 
-  function handleDrop(event: DragEvent): void {
-    event.preventDefault();
-    const [file] = event.dataTransfer.files;
-    if (file) void showScreenshot(file);
-  }
-
   return (
-    <main
-      className="test-drive"
-      data-started={hasStarted}
-      data-panel-open={isPanelOpen}
-      onDragOver={(event) => event.preventDefault()}
-      onDrop={handleDrop}
-    >
+    <main className="test-drive" data-started={hasStarted} data-panel-open={isPanelOpen}>
       <PhoneFrame onOpenPanel={() => setPanelOpen(true)} />
       <Panel onClose={() => setPanelOpen(false)} />
     </main>

@@ -50,8 +50,12 @@ test('a screenshot of a card gives a verdict', async ({ capturingDrive: drive })
   await expect(drive.bubble).toContainText(/Conviene.*\$76/, { timeout: 120_000 });
 });
 
-test('a file that is no picture is refused', async ({ idleDrive: drive }) => {
-  await drive.pickScreenshot(Buffer.from('plain text'));
+test('a text file dropped on the app is refused', async ({ idleDrive: drive }) => {
+  await drive.app.locator('body').evaluate((body) => {
+    const dataTransfer = new DataTransfer();
+    dataTransfer.items.add(new File(['plain text'], 'notes.txt'));
+    body.dispatchEvent(new DragEvent('drop', { dataTransfer, bubbles: true }));
+  });
 
   await expect(drive.panel).toContainText('El archivo no es una imagen');
 });
@@ -60,6 +64,12 @@ test('a cut-off card gives no verdict', async ({ capturingDrive: drive }) => {
   await drive.showSampleCard('cutOff');
 
   await expect(drive.bubble).toHaveText('No se pudo leer la oferta');
+});
+
+test('a black screen is reported on the bubble', async ({ capturingDrive: drive }) => {
+  await drive.panel.getByRole('button', { name: 'Oculta' }).click();
+
+  await expect(drive.bubble).toHaveText('No se puede ver la pantalla');
 });
 
 test('a typed number that no card could show is refused', async ({ idleDrive: drive }) => {
@@ -114,6 +124,14 @@ test('a trip survives an immediate reload', async ({ capturingDrive: drive }) =>
   await drive.reloadPage();
 
   await expectFigure(drive, 'Llevas libres', '$76');
+});
+
+test('starting over returns to onboarding', async ({ capturingDrive: drive }) => {
+  drive.page.once('dialog', (dialog) => dialog.accept());
+
+  await drive.panel.getByRole('button', { name: 'Empezar de cero' }).click();
+
+  await expect(drive.app.getByText('Lo que de verdad te queda')).toBeVisible();
 });
 
 test('without a session, the panel says why no bubble appears', async ({ idleDrive: drive }) => {

@@ -2,10 +2,9 @@
   --accent: var(--bubble-neutral);
   position: absolute;
   width: 232px;
-  overflow: hidden;
-  border: 2px solid var(--accent);
+  padding: 2px;
   border-radius: 14px;
-  background: var(--bubble-background);
+  background: var(--accent);
   color: var(--bubble-text);
   font-size: 14px;
   user-select: none;
@@ -20,7 +19,7 @@
 }
 
 .bubble[data-type="offer"] {
-  border-width: 5px;
+  padding: 5px;
 }
 
 .bubble[data-type="idle"]:has(.bubble-buttons:empty) {
@@ -54,8 +53,13 @@
 
 .bubble-lines {
   display: grid;
-  gap: 3px;
-  padding: 8px 10px;
+  padding: 8px;
+  border-radius: 12px;
+  background: var(--bubble-background);
+}
+
+.bubble:has(.bubble-buttons button) .bubble-lines {
+  border-radius: 12px 12px 0 0;
 }
 
 .bubble-value {
@@ -65,10 +69,8 @@
 .bubble-verdict {
   display: flex;
   align-items: center;
-  gap: 6px;
-  padding: 2px 8px 6px;
-  outline: 1px solid var(--accent);
-  background: var(--accent);
+  gap: 8px;
+  padding: 2px 8px;
   color: var(--bubble-onVerdict);
   font-size: 19px;
 }
@@ -76,14 +78,13 @@
 .bubble-net,
 .bubble-row {
   display: flex;
-  flex-wrap: wrap;
-  align-items: baseline;
-  column-gap: 6px;
+  align-items: center;
+  gap: 8px;
 }
 
-.bubble-net b {
-  font-size: 40px;
-  line-height: 1.05;
+.bubble-figure {
+  flex: none;
+  white-space: nowrap;
 }
 
 .bubble-row {
@@ -92,8 +93,10 @@
 
 .bubble-buttons:not(:empty) {
   display: flex;
-  gap: 6px;
-  padding: 0 6px 6px;
+  gap: 8px;
+  padding: 0 8px 8px;
+  border-radius: 0 0 12px 12px;
+  background: var(--bubble-background);
 }
 
 .bubble-buttons button {

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { OfferContent } from '../../../src/ports/offer-reader';
 import type { BubbleAction, BubbleView, NoticeKind } from '../../reader-host/protocol';
 import { usePanelMessages, usePhone } from '../phone-context';
+import { BubbleFigure } from './bubble-figure';
 import { useBubblePlacement } from './use-bubble-placement';
 import './bubble.css';
 
@@ -83,12 +84,12 @@ function OfferBody({ content, isExpanded }: { content: OfferContent; isExpanded:
       </b>
       <span className="bubble-lines">
         <span className="bubble-net">
-          <b>{content.net}</b>
+          <BubbleFigure text={content.net} fontSize={40} maxWidth={140} />
           <small>{content.netLabel}</small>
         </span>
         <span className="bubble-row">
-          <b>{content.perKm}</b>
-          <b>{content.perHour}</b>
+          <BubbleFigure text={content.perKm} fontSize={17} maxWidth={95} />
+          <BubbleFigure text={content.perHour} fontSize={17} maxWidth={95} />
         </span>
         <span>{content.reason}</span>
         <small>{content.fare}</small>
@@ -96,7 +97,7 @@ function OfferBody({ content, isExpanded }: { content: OfferContent; isExpanded:
           content.breakdown.map(({ label, value }) => (
             <span key={label} className="bubble-row">
               <small>{label}</small>
-              {value}
+              <strong>{value}</strong>
             </span>
           ))}
       </span>

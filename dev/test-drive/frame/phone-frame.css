@@ -63,6 +63,7 @@
 .ride-app {
   background: black;
   object-fit: contain;
+  object-position: bottom;
 }
 
 .lock-screen {

@@ -1,8 +1,11 @@
-import { type CSSProperties, type PointerEvent, useCallback, useRef } from 'react';
+import { type PointerEvent, useCallback, useRef } from 'react';
 import type { Point, Size } from '../../reader-host/protocol';
 import { usePhone, usePhoneState } from '../phone-context';
 
 const TOUCH_SLOP_PX = 8;
+
+/** Applies until the core answers, and when there is no core. */
+const UNPLACED_STYLE = { right: 0, top: '11%' };
 
 interface Gesture {
   pointerStart: Point;
@@ -54,7 +57,7 @@ export function useBubblePlacement(onTap: () => void) {
     },
   };
 
-  const style: CSSProperties = position ? { left: position.x, top: position.y } : { visibility: 'hidden' };
+  const style = position ? { left: position.x, top: position.y } : UNPLACED_STYLE;
   return { ref, style, gestureHandlers };
 }
 

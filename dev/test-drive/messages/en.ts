@@ -14,7 +14,7 @@ export const english: PanelMessages = {
     unplanned: (goal) => `Plan your day. Try a goal of ${goal} in 8 hours.`,
     idle: 'Start the session on the phone.',
     capturing: 'Send an offer and see what the bubble says.',
-    verdict: 'Answer on the bubble. You can also tap it for the breakdown, or drag it.',
+    verdict: 'Answer on the bubble, or tap it for the breakdown.',
     paused: 'The session is paused. Resume it on the phone.',
     closed: 'The day is closed. Move the clock a day ahead to drive again.',
     noSession: 'No bubble appears because no session is running.',
@@ -30,7 +30,9 @@ export const english: PanelMessages = {
     platform: 'Platform',
     platforms: { a: 'Uber', b: 'DiDi' },
     samples: { good: 'Good', poor: 'Poor', cutOff: 'Cut off' },
-    cutOffDetail: 'Trip leg missing',
+    cutOffDetail: 'No trip leg',
+    blackScreen: 'Hidden',
+    blackScreenDetail: 'All black',
     fields: {
       fare: 'Fare',
       pickupKm: 'Pickup km',
@@ -81,6 +83,8 @@ export const english: PanelMessages = {
     language: 'Language',
     offline: 'Offline',
     locked: 'Screen locked',
+    reset: 'Start over',
+    confirmReset: 'Erase everything on this test phone?',
   },
   clock: {
     heading: 'Clock',

@@ -13,7 +13,7 @@ export const spanish = {
     unplanned: (goal: string) => `Planea tu día. Prueba con una meta de ${goal} en 8 horas.`,
     idle: 'Inicia el turno en el teléfono.',
     capturing: 'Manda una oferta y mira qué dice la burbuja.',
-    verdict: 'Responde en la burbuja. También puedes tocarla para ver el desglose, o arrastrarla.',
+    verdict: 'Responde en la burbuja, o tócala para ver el desglose.',
     paused: 'El turno está en pausa. Reanúdalo en el teléfono.',
     closed: 'Ya cerraste el día. Adelanta el reloj un día para manejar otra vez.',
     noSession: 'No sale burbuja porque no hay un turno en curso.',
@@ -30,7 +30,9 @@ export const spanish = {
     platform: 'Plataforma',
     platforms: { a: 'Uber', b: 'DiDi' },
     samples: { good: 'Buena', poor: 'Mala', cutOff: 'Cortada' },
-    cutOffDetail: 'Le falta el viaje',
+    cutOffDetail: 'Sin el viaje',
+    blackScreen: 'Oculta',
+    blackScreenDetail: 'Todo negro',
     fields: {
       fare: 'Tarifa',
       pickupKm: 'Recogida km',
@@ -81,6 +83,8 @@ export const spanish = {
     language: 'Idioma',
     offline: 'Sin conexión',
     locked: 'Pantalla bloqueada',
+    reset: 'Empezar de cero',
+    confirmReset: '¿Borrar todo lo que guarda este teléfono de prueba?',
   },
   clock: {
     heading: 'Reloj',

@@ -1,6 +1,7 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { COUNTRY_CODES, LANGUAGES } from '../../../src/domain/countries';
 import { updateSettings } from '../../phone/phone-state';
+import { resetPhone } from '../../phone/phone-storage';
 import { RadioGroup, Switch } from '../controls';
 import { usePanelMessages, usePhone, usePhoneState } from '../phone-context';
 import { Section } from './section';
@@ -9,7 +10,7 @@ const LANGUAGE_NAMES = { es: 'Español', en: 'English' };
 
 export function DeviceSection() {
   const { store, showScreen } = usePhone();
-  const { device, checkout, output } = usePanelMessages();
+  const { device, checkout } = usePanelMessages();
   const settings = usePhoneState((state) => state.settings);
   const isLocked = usePhoneState(({ screen }) => screen.type === 'locked');
   const hasLocalPayments = usePhoneState(({ settlePayments }) => settlePayments !== null);
@@ -39,19 +40,16 @@ export function DeviceSection() {
         isOn={isLocked}
         onChange={(isOn) => showScreen({ type: isOn ? 'locked' : 'app' })}
       />
-      {hasLocalPayments && (
-        <div className="row">
-          {checkout.title}
-          <button
-            type="button"
-            className="button"
-            aria-label={`${output.open}: ${checkout.title}`}
-            onClick={() => showScreen({ type: 'localCheckout' })}
-          >
-            {output.open}
+      <div className="row button-row">
+        {hasLocalPayments && (
+          <button type="button" className="button" onClick={() => showScreen({ type: 'localCheckout' })}>
+            {checkout.title}
           </button>
-        </div>
-      )}
+        )}
+        <button type="button" className="button" onClick={() => confirm(device.confirmReset) && resetPhone()}>
+          {device.reset}
+        </button>
+      </div>
     </Section>
   );
 }

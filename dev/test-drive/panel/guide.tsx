@@ -1,6 +1,6 @@
 import { fromPesos } from '../../../src/domain/money';
 import { SAMPLE_MONEY_SCALES } from '../../cards/sample-offers';
-import type { AppStage } from '../../phone/phone-state';
+import { type AppStage, isCardIgnored } from '../../phone/phone-state';
 import { useAppLocalization, usePanelMessages, usePhoneState } from '../phone-context';
 
 type GuideStep = AppStage | 'verdict';
@@ -16,9 +16,7 @@ export function Guide() {
   const step = usePhoneState<GuideStep>(({ app, bubble }) =>
     bubble?.type === 'offer' ? 'verdict' : app.stage,
   );
-  const isCardIgnored = usePhoneState(
-    ({ app, screen }) => screen.type === 'rideApp' && app.stage !== 'capturing',
-  );
+  const needsSession = usePhoneState(isCardIgnored);
 
   const formatSample = (pesos: number) => formatMoney(fromPesos(pesos * SAMPLE_MONEY_SCALES[country]));
   const instructions = {
@@ -36,7 +34,7 @@ export function Guide() {
         </span>
       )}
       <p>
-        {isCardIgnored && <strong>{guide.noSession} </strong>}
+        {needsSession && <strong>{guide.noSession} </strong>}
         {instructions[step]}
       </p>
     </div>

@@ -1,6 +1,7 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useState } from 'react';
-import { type Offer, sumOfferLegs } from '../../../src/domain/offer';
+import { fromPesos } from '../../../src/domain/money';
+import type { Offer } from '../../../src/domain/offer';
 import { getSampleOffer, SAMPLE_KINDS, type SampleKind } from '../../cards/sample-offers';
 import { isCoreUnavailable } from '../../phone/phone-state';
 import { RadioGroup } from '../controls';
@@ -10,7 +11,7 @@ import { Section } from './section';
 import { TypedOfferForm } from './typed-offer-form';
 
 export function OffersSection() {
-  const { showCard } = usePhone();
+  const { showCard, showBlackScreen } = usePhone();
   const { offers, coreStatuses } = usePanelMessages();
   const { country } = useAppLocalization();
   const coreStatus = usePhoneState((state) => state.coreStatus);
@@ -30,6 +31,10 @@ export function OffersSection() {
           {SAMPLE_KINDS.map((kind) => (
             <SampleButton key={kind} kind={kind} offer={{ platform, ...getSampleOffer(kind, country) }} />
           ))}
+          <button type="button" className="button" onClick={showBlackScreen}>
+            <strong>{offers.blackScreen}</strong>
+            {offers.blackScreenDetail}
+          </button>
         </div>
         <TypedOfferForm key={country} onSubmit={(numbers) => showCard({ platform, ...numbers })} />
         <ScreenshotPicker />
@@ -44,13 +49,12 @@ export function OffersSection() {
 function SampleButton({ kind, offer }: { kind: SampleKind; offer: Offer }) {
   const { showCard } = usePhone();
   const { offers } = usePanelMessages();
-  const { formatMoney, formatDistance } = useAppLocalization();
-  const { fare, distanceMetres } = sumOfferLegs(offer);
+  const { formatMoney } = useAppLocalization();
   const isCutOff = kind === 'cutOff';
   return (
     <button type="button" className="button" onClick={() => showCard(offer, isCutOff)}>
       <strong>{offers.samples[kind]}</strong>
-      {isCutOff ? offers.cutOffDetail : `${formatMoney(fare)}, ${formatDistance(distanceMetres)}`}
+      {isCutOff ? offers.cutOffDetail : formatMoney(fromPesos(offer.fare))}
     </button>
   );
 }

@@ -3,9 +3,9 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(340px, 100%), 1fr));
   grid-auto-rows: max-content;
-  gap: 16px 32px;
-  height: min(100%, 724px);
-  padding: 16px 4px;
+  gap: 12px 32px;
+  height: min(100%, 720px);
+  padding: 14px 4px 4px;
   overflow-y: auto;
 }
 
@@ -131,5 +131,16 @@
     inset: 0;
     height: 100%;
     padding: 16px;
+    scroll-padding-top: 64px;
+  }
+
+  .panel > .narrow-only {
+    position: sticky;
+    top: -12px;
+    z-index: 1;
+  }
+
+  .samples {
+    grid-template-columns: 1fr 1fr;
   }
 }

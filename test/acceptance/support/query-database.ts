@@ -1,4 +1,4 @@
-import { DATABASE_LOCATION } from '../../../dev/app/database-location';
+import { DATABASE_LOCATION } from '../../../dev/phone/phone-storage';
 import { createTestDatabase } from '../../support/app';
 import type { Drive } from './open-test-drive';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { DATABASE_LOCATION } from '../../../dev/app/database-location';
 import { type PhoneSettings, SETTINGS_STORAGE_KEY } from '../../../dev/phone/phone-settings';
+import { DATABASE_LOCATION } from '../../../dev/phone/phone-storage';
 
 /** Fills the origin's storage from a blank page, before the test drive first loads. */
 export async function seedStorage(

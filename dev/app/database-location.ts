@@ -1,2 +1,0 @@
-/** Where IndexedDB holds the SQLite file. */
-export const DATABASE_LOCATION = { databaseName: 'rinde', storeName: 'files', key: 'rinde.db' };

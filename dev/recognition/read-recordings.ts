@@ -1,5 +1,6 @@
 import { type } from 'arktype';
 import { COUNTRIES, COUNTRY_CODES } from '../../src/domain/countries';
+import type { Offer } from '../../src/domain/offer';
 import { CORE_SOURCE_PATH, runProgram } from '../kotlin/program';
 
 const STACKED_LINE_WIDTH_PX = 1000;
@@ -26,18 +27,9 @@ export const recordingSchema = type({
 /** Consecutive frames of one screen, as text recognition returned them. */
 export type Recording = typeof recordingSchema.infer;
 
-export interface RecordingResult {
-  offers: OfferEvent[];
+interface RecordingResult {
+  offers: Offer[];
   unreadable: boolean;
-}
-
-export interface OfferEvent {
-  platform: 'a' | 'b';
-  fare: number;
-  pickupKm: number;
-  tripKm: number;
-  pickupMin: number;
-  tripMin: number;
 }
 
 /** Feeds each recording to a new Kotlin card reader and tracker. */

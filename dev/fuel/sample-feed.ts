@@ -1,12 +1,14 @@
 import type { Feed } from '../../server/fuel/import-feed';
 import type { CountryCode } from '../../src/domain/countries';
 import { type LocalDate, shiftDate } from '../../src/domain/local-date';
-import { loadCities } from '../../src/domain/stations/cities';
+import { type City, loadCities } from '../../src/domain/stations/cities';
+import { measureDistanceMetres } from '../../src/domain/stations/position';
 import type { FuelType } from '../../src/domain/vehicle';
 import { formatFeed, type InventedStation } from './feed-text';
 import { createMemoryFeed } from './local-feeds';
 
 const CITY_COUNT = 40;
+const MIN_CITY_SPACING_METRES = 35_000;
 
 /** Repeated around each of the largest cities. Offsets are in degrees; `markup` scales the base prices. */
 const STATION_TEMPLATES = [
@@ -27,7 +29,7 @@ const BASE_PESOS: Record<CountryCode, Partial<Record<FuelType, number>>> = {
 
 /** Every station's name says "muestra" (sample). */
 export async function createSampleFeed(country: CountryCode, today: LocalDate): Promise<Feed> {
-  const cities = (await loadCities(country)).slice(0, CITY_COUNT);
+  const cities = (await loadCities(country)).slice(0, CITY_COUNT).filter(isFarFromLargerCities);
   const stations = cities.flatMap(({ position }, cityIndex) =>
     STATION_TEMPLATES.map(
       ({ place, north, east, markup, ageDays }, index): InventedStation => ({
@@ -42,6 +44,13 @@ export async function createSampleFeed(country: CountryCode, today: LocalDate): 
     ),
   );
   return createMemoryFeed(country, formatFeed(country, stations));
+}
+
+/** Leaves out suburbs, whose stations would repeat the names of their city's. */
+function isFarFromLargerCities({ position }: City, index: number, cities: City[]): boolean {
+  return cities
+    .slice(0, index)
+    .every((largerCity) => measureDistanceMetres(position, largerCity.position) > MIN_CITY_SPACING_METRES);
 }
 
 function scalePrices(country: CountryCode, markup: number): InventedStation['pesosByFuel'] {

@@ -129,5 +129,5 @@ function formatStationName(brandText: string, addressText: string): string {
   const brand = BRAND_NAMES.get(brandText.trim().toUpperCase()) ?? formatCompanyName(brandText);
   // The feed gives street number 0 to an address that has none.
   const address = formatProperName(addressText).replace(/ 0$/, '');
-  return [brand, address].filter(Boolean).join(' · ');
+  return [brand, address].filter(Boolean).join(', ');
 }

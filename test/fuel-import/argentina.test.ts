@@ -24,7 +24,7 @@ const EXPECTED_SNAPSHOT = {
   country: 'AR',
   fetchedAt: FEED_EPOCH_MS,
   ids: [1, 2],
-  names: ['Shell · Av. San Martín 1050', 'Sin marca · Ruta 8 y Mitre'],
+  names: ['Shell, Av. San Martín 1050', 'Sin marca, Ruta 8 y Mitre'],
   latitudes: [-346090, -346080],
   longitudes: [-583900, -583900],
   prices: {

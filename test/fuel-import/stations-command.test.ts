@@ -19,7 +19,7 @@ test('the command prints the nearest stations as JSON', async () => {
   const { stdout } = await runStationsCommand(createFeedText('AR', [{}])[0]);
 
   expect(JSON.parse(stdout)).toEqual([
-    { id: '1', name: 'YPF · Centro 1', price: 2000, date: FEED_DATE, km: 0.111, direction: 'north' },
+    { id: '1', name: 'YPF, Centro 1', price: 2000, date: FEED_DATE, km: 0.111, direction: 'north' },
   ]);
 });
 

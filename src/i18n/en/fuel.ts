@@ -5,6 +5,7 @@ const introduction =
 
 export const fuel: Messages['fuel'] = {
   title: 'Fuel price',
+  question: 'What do you pay?',
   introduction: { MX: introduction, AR: introduction },
   currentPrice: (unit) => `Your price per ${unit}`,
   noPrice: 'No price yet',
@@ -16,7 +17,7 @@ export const fuel: Messages['fuel'] = {
   area: {
     nearMe: 'Near me',
     pickCity: 'Pick a city',
-    nearCity: (city) => `Near the centre of ${city}`,
+    nearCity: (city) => `Centre of ${city}`,
     nearPosition: 'Near you',
     nearLastPosition: 'Near your last location',
     failures: {
@@ -28,7 +29,7 @@ export const fuel: Messages['fuel'] = {
   list: {
     loading: 'Downloading prices…',
     date: (date) => `List of ${date}`,
-    notRefreshed: "Couldn't update. This is the last saved list.",
+    notRefreshed: "Couldn't update the list",
     unavailable: "Couldn't download the prices",
     unavailableAdvice: 'Check your connection or type the price below.',
     empty: (distance) => `No prices within ${distance}`,

@@ -1,5 +1,6 @@
 export const fuel = {
   title: 'Precio del combustible',
+  question: '¿A cuánto cargas?',
   introduction: {
     MX: 'Elige tu gasolinera y Rinde mantiene su precio al día, o escríbelo abajo. Tu ubicación no sale del teléfono.',
     AR: 'Elige tu estación y Rinde mantiene su precio al día, o escríbelo abajo. Tu ubicación no sale del teléfono.',
@@ -14,7 +15,7 @@ export const fuel = {
   area: {
     nearMe: 'Cerca de mí',
     pickCity: 'Elegir ciudad',
-    nearCity: (city: string) => `Cerca del centro de ${city}`,
+    nearCity: (city: string) => `Centro de ${city}`,
     nearPosition: 'Cerca de ti',
     nearLastPosition: 'Cerca de tu última ubicación',
     failures: {
@@ -26,7 +27,7 @@ export const fuel = {
   list: {
     loading: 'Descargando precios…',
     date: (date: string) => `Lista del ${date}`,
-    notRefreshed: 'No se pudo actualizar. Ves la última lista guardada.',
+    notRefreshed: 'No se pudo actualizar la lista',
     unavailable: 'No se pudieron descargar los precios',
     unavailableAdvice: 'Revisa tu conexión o escribe el precio abajo.',
     empty: (distance: string) => `No hay precios a menos de ${distance}`,

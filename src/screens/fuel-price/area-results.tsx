@@ -82,7 +82,7 @@ export function AreaResults({ title, origin, hasRefreshFailed, onRetry, ...choic
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   headerTexts: { flex: 1 },
   dateLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

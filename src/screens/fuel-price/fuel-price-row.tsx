@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Fuel from 'lucide-react-native/icons/fuel';
 import type { FuelType } from '../../domain/vehicle';
 import { ListRow } from '../../ui/list-row';
+import { joinDetails } from '../shared/join-details';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
 import { usePriceSource } from './use-price-source';
@@ -15,8 +16,8 @@ export function FuelPriceRow({ fuelType }: { fuelType: FuelType }) {
   return (
     <ListRow
       icon={Fuel}
-      title={messages.common.fuelTypes[country][fuelType]}
-      subtitle={description}
+      title={messages.fuel.title}
+      subtitle={joinDetails([messages.common.fuelTypes[country][fuelType], description])}
       badge={badge}
       value={price ? formatMoney(price.pricePerLitre) : undefined}
       onPress={() => navigation.navigate('FuelPrice', { fuelType })}

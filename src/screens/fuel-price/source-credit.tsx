@@ -3,7 +3,10 @@ import { Text } from '../../ui/text';
 import { useLocalization } from '../shared/use-localization';
 
 const DATASETS: Record<CountryCode, { title: string; terms: string }> = {
-  MX: { title: 'Estaciones de servicio y precios', terms: 'datos.gob.mx, Libre Uso MX' },
+  MX: {
+    title: 'Estaciones de servicio y precios finales de gasolina y diésel',
+    terms: 'datos.gob.mx, Libre Uso MX',
+  },
   AR: { title: 'Precios en surtidor', terms: 'datos.energia.gob.ar, CC BY 4.0' },
 };
 

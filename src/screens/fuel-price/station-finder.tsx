@@ -5,12 +5,12 @@ import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../ui/button';
 import { CautionNotice } from '../../ui/caution-notice';
 import { Columns } from '../../ui/columns';
-import { Text } from '../../ui/text';
 import { showErrorToast } from '../../ui/toast';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
 import { useServices } from '../shared/use-services';
 import { AreaResults } from './area-results';
+import { Introduction } from './introduction';
 import type { PriceChoiceProps } from './price-choice';
 
 /** Asks where to look, then lists the stations there. */
@@ -24,7 +24,8 @@ export function StationFinder(props: PriceChoiceProps) {
     onError: () => showErrorToast(messages.common.saveFailed),
   });
   const refresh = useQuery({
-    queryKey: ['fuelSnapshot', country],
+    // With the area in the key, choosing another one retries a failed download.
+    queryKey: ['fuelSnapshot', country, area],
     queryFn: stations.refreshSnapshot,
     // A driver who only ever types the price spends no data on later visits.
     enabled: area !== null || props.currentPrice?.source !== 'manual',
@@ -40,7 +41,7 @@ export function StationFinder(props: PriceChoiceProps) {
 
   return (
     <>
-      {!area && <Text>{messages.fuel.introduction[country]}</Text>}
+      {!area && <Introduction hasPrice={props.currentPrice !== null} />}
       <Columns>
         <Button
           variant="secondary"

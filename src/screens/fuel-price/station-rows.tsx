@@ -1,5 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Fuel from 'lucide-react-native/icons/fuel';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -76,7 +75,7 @@ function StationRow({ list, station, currentPrice, onChoosePrice }: RowProps & {
   const isInUse = currentPrice?.stationId === station.id;
   return (
     <ListRow
-      icon={isInUse ? CircleCheck : Fuel}
+      icon={isInUse ? CircleCheck : undefined}
       title={station.name}
       subtitle={joinDetails([
         isInUse && inUse,

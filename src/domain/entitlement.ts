@@ -33,6 +33,8 @@ export interface Entitlement extends CachedSubscription {
   trialDates: LocalDate[];
   trialDaysUsed: number;
   isGraceEnding: boolean;
+  /** Last known as paid, with only failed checks since. The driver needs a connection, not another payment. */
+  isUnconfirmed: boolean;
 }
 
 interface PaidAccess {
@@ -54,6 +56,7 @@ export function deriveEntitlement(
     trialDates,
     trialDaysUsed: Math.min(trialDates.length, TRIAL_DAY_COUNT),
     isGraceEnding: access?.state === 'grace' && access.expiresAt - nowMs <= GRACE_WARNING_MS,
+    isUnconfirmed: subscription.paymentState === 'active' && subscription.firstFailedCheckAt !== null,
   };
 }
 

@@ -1,10 +1,11 @@
+import { MS_PER_DAY } from '../../src/domain/units';
 import { startAppAfterTrial } from '../support/account';
 import { startPlannedApp } from '../support/driver';
 import { completeSignIn, expectText } from './support/account-flows';
 import { getRow, openTab } from './support/books-flows';
 import { expectFigure } from './support/figures';
 import { expect, test } from './support/fixture';
-import { startSession, tapButton } from './support/flows';
+import { planDay, startSession, tapButton } from './support/flows';
 import type { Drive } from './support/open-test-drive';
 import { queryDatabase } from './support/query-database';
 
@@ -60,6 +61,23 @@ test('a rejected payment can be made again', async ({ openDrive }) => {
 
   await tapButton(drive, paywall.subscribe);
   await drive.settlePayment('approved');
+  await startSession(drive);
+});
+
+test('a subscriber whose grace has run out is asked to connect, not to pay', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: await startAppAfterTrial() });
+  const { paywall, subscription } = drive.messages.account;
+  await signInAtPaywall(drive);
+  await tapButton(drive, paywall.subscribe);
+  await drive.settlePayment('approved');
+  await drive.setOffline(true);
+  await drive.advanceClock(3 * MS_PER_DAY);
+  await planDay(drive);
+  await tapButton(drive, drive.messages.session.start);
+  await expectText(drive, subscription.unconfirmed);
+  await expect(getRow(drive, paywall.subscribe)).toBeHidden();
+
+  await drive.setOffline(false);
   await startSession(drive);
 });
 

@@ -57,7 +57,7 @@ export const account: Messages['account'] = {
   paywall: {
     title: 'Subscription',
     monthlyPrice: 'Monthly price',
-    terms: 'Renews every month. Cancel at any time.',
+    terms: 'Renews every month.\nCancel at any time.',
     loadingPrice: 'Getting the price…',
     priceFailed: "We couldn't get the price",
     trialDaysUsed: (used, total) => `Trial days used: ${used} of ${total}`,
@@ -76,7 +76,7 @@ export const account: Messages['account'] = {
     renews: (date) => `Active. Renews on ${date}`,
     cancelled: (date) => `Cancelled. Yours until ${date}`,
     grace: (date) => `Not confirmed. Yours until ${date}`,
-    unconfirmedMessage: 'Connect to the internet and tap Restore purchase.',
+    unconfirmedMessage: 'Connect to the internet and tap Check payment. Do not pay again.',
     unconfirmed: "We couldn't confirm your subscription",
     graceMessage: (date) => `You can keep driving with Rinde until ${date}.`,
     activated: 'Your subscription is active',
@@ -129,6 +129,6 @@ export const account: Messages['account'] = {
     failed: "We couldn't delete everything. Free some space and delete the data again.",
     pending: 'Your account is not deleted yet',
     pendingMessage:
-      'Open Rinde with internet before you uninstall it. Until then your backup and any subscription remain.',
+      'Open Rinde with internet before you uninstall it. That deletes your backup and cancels any subscription.',
   },
 };

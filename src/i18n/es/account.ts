@@ -55,7 +55,7 @@ export const account = {
   paywall: {
     title: 'Suscripción',
     monthlyPrice: 'Precio al mes',
-    terms: 'Se renueva cada mes. Cancela cuando quieras.',
+    terms: 'Se renueva cada mes.\nCancela cuando quieras.',
     loadingPrice: 'Consultando el precio…',
     priceFailed: 'No pudimos consultar el precio',
     trialDaysUsed: (used: number, total: number) => `Días de prueba usados: ${used} de ${total}`,
@@ -74,7 +74,7 @@ export const account = {
     renews: (date: string) => `Activa. Se renueva el ${date}`,
     cancelled: (date: string) => `Cancelada. Puedes usarla hasta el ${date}`,
     grace: (date: string) => `Sin confirmar. Puedes usarla hasta el ${date}`,
-    unconfirmedMessage: 'Conéctate a internet y toca Restaurar compra.',
+    unconfirmedMessage: 'Conéctate a internet y toca Revisar pago. No pagues otra vez.',
     unconfirmed: 'No hemos podido confirmar tu suscripción',
     graceMessage: (date: string) => `Puedes seguir manejando con Rinde hasta el ${date}.`,
     activated: 'Tu suscripción está activa',
@@ -126,6 +126,6 @@ export const account = {
     failed: 'No se pudo borrar todo. Libera espacio y borra los datos otra vez.',
     pending: 'Falta borrar tu cuenta',
     pendingMessage:
-      'Abre Rinde con internet antes de desinstalarla. Hasta entonces siguen tu respaldo y, si tienes, tu suscripción.',
+      'Abre Rinde con internet antes de desinstalarla. Así borramos tu respaldo y cancelamos tu suscripción.',
   },
 };

@@ -5,13 +5,15 @@ import type { Localization } from '../../i18n/localization';
 import type { BackupStatus } from '../../services/backup/backup';
 import type { BackupFailure } from '../../services/backup/sync-context';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function describeFailure(failure: BackupFailure, { messages }: Localization): string {
   const specificMessages: Partial<Record<BackupFailure, string>> = messages.account.failures;
   return specificMessages[failure] ?? messages.account.serverFailure;
 }
 
 export function describeDay(epochMs: number, { formatDate }: Localization): string {
-  return formatDate(toLocalDate(epochMs), 'withYear');
+  return formatDate(toLocalDate(epochMs), 'withYear').replaceAll(' ', NO_BREAK_SPACE);
 }
 
 export function describeInstant(epochMs: number, localization: Localization): string {
@@ -28,6 +30,7 @@ export function describeSubscription(entitlement: Entitlement, localization: Loc
   }
   if (paymentState === 'paymentInProcess' || paymentState === 'paymentRejected')
     return subscription[paymentState];
+  if (entitlement.isUnconfirmed) return subscription.unconfirmed;
   if (subscriptionState !== 'expired') return subscription.trial(trialDaysUsed, TRIAL_DAY_COUNT);
   return paidUntil === null ? subscription.trialEnded : subscription.expired;
 }

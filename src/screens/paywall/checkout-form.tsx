@@ -7,6 +7,7 @@ import { FormField } from '../shared/form-field';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { PaywallLayout } from './paywall-layout';
+import { RestorePurchaseButton } from './restore-purchase-button';
 import { useMonthlyPrice } from './use-monthly-price';
 
 export function CheckoutForm({ accountEmail }: { accountEmail: string }) {
@@ -32,6 +33,7 @@ export function CheckoutForm({ accountEmail }: { accountEmail: string }) {
         label={paywall.payerEmail}
         hint={paywall.payerEmailHint}
       />
+      <RestorePurchaseButton />
     </PaywallLayout>
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Entitlement } from '../../domain/entitlement';
 import { TRIAL_DAY_COUNT } from '../../domain/trial';
-import { Button } from '../../ui/button';
 import { CautionNotice } from '../../ui/caution-notice';
 import { Text } from '../../ui/text';
 import { useEntitlement } from '../account/use-account-data';
-import { useRestorePurchase } from '../account/use-restore-purchase';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { PricePanel } from './price-panel';
@@ -18,7 +17,6 @@ interface PaywallLayoutProps {
 export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
   const { paywall, subscription } = useLocalization().messages.account;
   const entitlement = useEntitlement();
-  const { restorePurchase, isBusy } = useRestorePurchase();
   const notice = findPaymentNotice(entitlement);
 
   return (
@@ -30,20 +28,29 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
       {notice ? (
         <CautionNotice title={subscription[notice]} message={subscription[`${notice}Message`]} />
       ) : (
-        <Text>{entitlement.subscriptionState === 'active' ? paywall.renewEarly : paywall.offer}</Text>
+        <Introduction {...entitlement} />
       )}
-      <PricePanel />
-      {children}
+      {!entitlement.isUnconfirmed && <PricePanel />}
       <Text variant="caption" tone="secondary">
         {paywall.freeFeatures}
       </Text>
-      <Button label={subscription.restore} variant="plain" isBusy={isBusy} onPress={restorePurchase} />
+      {children}
     </Screen>
   );
 }
 
-function findPaymentNotice({ paymentState, firstFailedCheckAt }: Entitlement) {
-  if (paymentState === 'none' || paymentState === 'expired') return null;
-  if (paymentState === 'active') return firstFailedCheckAt === null ? null : 'unconfirmed';
-  return paymentState;
+function Introduction({ subscriptionState, paidUntil }: Entitlement) {
+  const { paywall, subscription } = useLocalization().messages.account;
+  const hasTrialEnded = subscriptionState === 'expired' && paidUntil === null;
+  return (
+    <View>
+      {hasTrialEnded && <Text variant="heading">{subscription.trialEnded}</Text>}
+      <Text>{subscriptionState === 'active' ? paywall.renewEarly : paywall.offer}</Text>
+    </View>
+  );
+}
+
+function findPaymentNotice({ paymentState, isUnconfirmed }: Entitlement) {
+  if (paymentState === 'active') return isUnconfirmed ? 'unconfirmed' : null;
+  return paymentState === 'none' || paymentState === 'expired' ? null : paymentState;
 }

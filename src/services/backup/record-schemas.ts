@@ -28,103 +28,116 @@ const ReceiptUse = type("'chargeDay' | 'recordOnly'");
 
 const StampedRecord = type({ changedAt: EpochMsField });
 
-const PREFERENCE_VALUES: { [Name in keyof Preferences]: type.Any<Preferences[Name]> } = {
-  country: CountryField,
-  language: LanguageField.or('null'),
-  vehicleType: VehicleType,
-  thresholds: type({ minNetPerKm: Amount, minNetPerHour: Amount, minNet: Amount }),
-  fixedCost: Amount,
-  withheldPercent: createRangeSchema(WITHHELD_PERCENT_RANGE),
-  receiptUse: ReceiptUse,
-  isVoiceEnabled: type({ car: 'boolean', motorcycle: 'boolean' }),
-  isVibrationEnabled: type.boolean,
-};
-const preferenceValuesByName = new Map<string, type.Any>(Object.entries(PREFERENCE_VALUES));
-
 export const parseJson = type('string.json.parse');
 
-const Preference = StampedRecord.merge({ name: 'string', json: 'string' }).narrow(
-  ({ name, json }) => preferenceValuesByName.get(name)?.allows(parseJson(json)) === true,
-);
+function createPreferenceSchema() {
+  const valueSchemas: { [Name in keyof Preferences]: type.Any<Preferences[Name]> } = {
+    country: CountryField,
+    language: LanguageField.or('null'),
+    vehicleType: VehicleType,
+    thresholds: type({ minNetPerKm: Amount, minNetPerHour: Amount, minNet: Amount }),
+    fixedCost: Amount,
+    withheldPercent: createRangeSchema(WITHHELD_PERCENT_RANGE),
+    receiptUse: ReceiptUse,
+    isVoiceEnabled: type({ car: 'boolean', motorcycle: 'boolean' }),
+    isVibrationEnabled: type.boolean,
+  };
+  const schemasByName = new Map<string, type.Any>(Object.entries(valueSchemas));
+  return StampedRecord.merge({ name: 'string', json: 'string' }).narrow(
+    ({ name, json }) => schemasByName.get(name)?.allows(parseJson(json)) === true,
+  );
+}
 
-const Vehicle = StampedRecord.merge({ type: VehicleType, kmPerLitre: KmPerLitre, fuelType: FuelType });
+const createVehicleSchema = () =>
+  StampedRecord.merge({ type: VehicleType, kmPerLitre: KmPerLitre, fuelType: FuelType });
 
-const FuelPrice = StampedRecord.merge({
-  fuelType: FuelType,
-  pricePerLitre: PositiveAmount,
-  source: "'public' | 'manual'",
-  stationId: 'string | null',
-  stationName: 'string | null',
-  fetchedAt: EpochMsField,
-});
+const createFuelPriceSchema = () =>
+  StampedRecord.merge({
+    fuelType: FuelType,
+    pricePerLitre: PositiveAmount,
+    source: "'public' | 'manual'",
+    stationId: 'string | null',
+    stationName: 'string | null',
+    fetchedAt: EpochMsField,
+  });
 
-const Plan = StampedRecord.merge({
-  date: 'string',
-  goalNet: PositiveAmount,
-  plannedHours: createRangeSchema(PLANNED_HOURS_RANGE),
-  vehicleType: VehicleType,
-  kmPerLitre: KmPerLitre,
-  pricePerLitre: PositiveAmount,
-  fixedCost: Amount,
-  actualPayout: Amount.or('null'),
-  actualDistanceMetres: Quantity.or('null'),
-  closedAt: EpochMsField.or('null'),
-});
+const createPlanSchema = () =>
+  StampedRecord.merge({
+    date: 'string',
+    goalNet: PositiveAmount,
+    plannedHours: createRangeSchema(PLANNED_HOURS_RANGE),
+    vehicleType: VehicleType,
+    kmPerLitre: KmPerLitre,
+    pricePerLitre: PositiveAmount,
+    fixedCost: Amount,
+    actualPayout: Amount.or('null'),
+    actualDistanceMetres: Quantity.or('null'),
+    closedAt: EpochMsField.or('null'),
+  });
 
-const Session = StampedRecord.merge({
-  id: RecordKey,
-  date: 'string',
-  startedAt: EpochMsField,
-  lastCapturedAt: EpochMsField,
-  endedAt: EpochMsField.or('null'),
-  capturedMs: Quantity,
-});
+const createSessionSchema = () =>
+  StampedRecord.merge({
+    id: RecordKey,
+    date: 'string',
+    startedAt: EpochMsField,
+    lastCapturedAt: EpochMsField,
+    endedAt: EpochMsField.or('null'),
+    capturedMs: Quantity,
+  });
 
-const Trip = StampedRecord.merge({
-  id: RecordKey,
-  date: 'string',
-  fare: PositiveAmount,
-  withheld: Amount,
-  finalFare: Amount.or('null'),
-  tip: Amount,
-  distanceMetres: PositiveQuantity,
-  durationMin: PositiveQuantity,
-  fuelCost: Amount,
-  remainingAfter: Amount,
-  verdict: "'green' | 'red'",
-  createdAt: EpochMsField,
-  cancelledAt: EpochMsField.or('null'),
-});
+const createTripSchema = () =>
+  StampedRecord.merge({
+    id: RecordKey,
+    date: 'string',
+    fare: PositiveAmount,
+    withheld: Amount,
+    finalFare: Amount.or('null'),
+    tip: Amount,
+    distanceMetres: PositiveQuantity,
+    durationMin: PositiveQuantity,
+    fuelCost: Amount,
+    remainingAfter: Amount,
+    verdict: "'green' | 'red'",
+    createdAt: EpochMsField,
+    cancelledAt: EpochMsField.or('null'),
+  });
 
-const Expense = StampedRecord.merge({
-  id: RecordKey,
-  date: 'string',
-  category: type.enumerated(...EXPENSE_CATEGORIES),
-  amount: PositiveAmount,
-  litres: 'number > 0 | null',
-  receiptUse: ReceiptUse.or('null'),
-  note: type.string.atMostLength(MAX_NOTE_LENGTH).or('null'),
-  createdAt: EpochMsField,
-}).narrow(
-  ({ category, litres, receiptUse }) => category === 'fuel' || (litres === null && receiptUse === null),
-);
-
-const Tombstone = StampedRecord.merge({ recordKey: RecordKey });
+const createExpenseSchema = () =>
+  StampedRecord.merge({
+    id: RecordKey,
+    date: 'string',
+    category: type.enumerated(...EXPENSE_CATEGORIES),
+    amount: PositiveAmount,
+    litres: 'number > 0 | null',
+    receiptUse: ReceiptUse.or('null'),
+    note: type.string.atMostLength(MAX_NOTE_LENGTH).or('null'),
+    createdAt: EpochMsField,
+  }).narrow(
+    ({ category, litres, receiptUse }) => category === 'fuel' || (litres === null && receiptUse === null),
+  );
 
 // An unknown field is refused, because storing the record and uploading it again would drop that field.
-export const SettingsContent = type({
-  preferences: Preference.array(),
-  vehicles: Vehicle.array(),
-  fuelPrices: FuelPrice.array(),
-  tombstones: Tombstone.merge({ tableName: type.enumerated(...SETTINGS_TABLE_NAMES) }).array(),
-}).onDeepUndeclaredKey('reject');
+export const createSettingsSchema = () =>
+  type({
+    preferences: createPreferenceSchema().array(),
+    vehicles: createVehicleSchema().array(),
+    fuelPrices: createFuelPriceSchema().array(),
+    tombstones: StampedRecord.merge({
+      recordKey: RecordKey,
+      tableName: type.enumerated(...SETTINGS_TABLE_NAMES),
+    }).array(),
+  }).onDeepUndeclaredKey('reject');
 
-export const DayContent = type({
-  plans: Plan.array().atMostLength(1),
-  sessions: Session.array(),
-  trips: Trip.array(),
-  expenses: Expense.array(),
-  tombstones: Tombstone.merge({ tableName: type.enumerated(...DAY_TABLE_NAMES) }).array(),
-})
-  .onDeepUndeclaredKey('reject')
-  .narrow(({ plans, sessions, trips }) => plans.length === 1 || sessions.length + trips.length === 0);
+export const createDaySchema = () =>
+  type({
+    plans: createPlanSchema().array().atMostLength(1),
+    sessions: createSessionSchema().array(),
+    trips: createTripSchema().array(),
+    expenses: createExpenseSchema().array(),
+    tombstones: StampedRecord.merge({
+      recordKey: RecordKey,
+      tableName: type.enumerated(...DAY_TABLE_NAMES),
+    }).array(),
+  })
+    .onDeepUndeclaredKey('reject')
+    .narrow(({ plans, sessions, trips }) => plans.length === 1 || sessions.length + trips.length === 0);

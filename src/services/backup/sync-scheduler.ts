@@ -15,6 +15,7 @@ type Dependencies = { store: Store; account: AccountService; backup: BackupServi
 export function startSyncScheduler({ store, account, backup, sessionLog }: Dependencies): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let scheduledDelayMs: number | null = null;
+  let wasCapturing = false;
 
   function findDelayMs(): number | null {
     const { isSyncing, lastFailure, failureCount } = backup.getSyncState();
@@ -30,11 +31,20 @@ export function startSyncScheduler({ store, account, backup, sessionLog }: Depen
     void backup.syncBackup();
   }
 
-  store.changes.subscribe(() => {
+  function updateTimer(): void {
     const delayMs = findDelayMs();
     if (delayMs === scheduledDelayMs) return;
     clearTimeout(timer);
     scheduledDelayMs = delayMs;
     if (delayMs !== null) timer = setTimeout(runScheduledSync, delayMs);
-  });
+  }
+
+  // Capture often ends with the app in the background, where Android freezes timers.
+  function syncAtCaptureEnd(): void {
+    if (wasCapturing && !sessionLog.isCapturing()) void backup.syncBackup();
+    wasCapturing = sessionLog.isCapturing();
+  }
+
+  store.changes.subscribe(updateTimer);
+  store.changes.subscribe(syncAtCaptureEnd);
 }

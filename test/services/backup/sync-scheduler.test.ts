@@ -1,9 +1,22 @@
 import { expect, vi } from 'vitest';
 import { MS_PER_HOUR } from '../../../src/domain/units';
-import { enterForeground, flushPromises, type SharedServer, startBackedUpApp } from '../../support/account';
+import {
+  enterForeground,
+  flushPromises,
+  type SharedServer,
+  signIn,
+  startBackedUpApp,
+} from '../../support/account';
 import { test } from '../../support/account-test';
 import { restartApp } from '../../support/app';
-import { addExpense, driveMinutes, planDay, startPlannedApp, takeOffer } from '../../support/driver';
+import {
+  addExpense,
+  driveMinutes,
+  planDay,
+  startCapturingApp,
+  startPlannedApp,
+  takeOffer,
+} from '../../support/driver';
 
 const spyOnSyncs = (server: SharedServer) => vi.spyOn(server.ports.backups, 'pullPage');
 
@@ -38,10 +51,17 @@ test('trips and ticks wait for the end of the session', async ({ server }) => {
   takeOffer(app);
   driveMinutes(app, 60);
   await vi.advanceTimersByTimeAsync(MS_PER_HOUR);
-  expect(syncs).not.toHaveBeenCalled();
 
-  app.session.stopSession();
-  await vi.advanceTimersByTimeAsync(3000);
+  expect(syncs).not.toHaveBeenCalled();
+});
+
+test('a session that ends in the background is backed up without a timer', async ({ server }) => {
+  const app = await startCapturingApp(server.ports);
+  await signIn(app, server);
+  takeOffer(app);
+  app.ports.offerReader.emitSignal({ code: 'stopped' });
+  await flushPromises();
+
   expect(app.backup.getStatus().hasChanges).toBe(false);
 });
 

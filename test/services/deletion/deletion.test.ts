@@ -29,8 +29,9 @@ test('nothing stays on the phone or on the server', async ({ server }) => {
   expect(server.findAccount()).toBeUndefined();
 });
 
-test('capture stops and waiting offers are dropped', async () => {
-  const app = await startCapturingApp();
+test('capture stops and waiting offers are dropped', async ({ server }) => {
+  const app = await startCapturingApp(server.ports);
+  await signIn(app, server);
   receiveOffer(app);
   receiveOffer(app, { fare: 120 });
   await deleteAllData(app);

@@ -29,7 +29,7 @@ async function runServer(settings: Settings): Promise<void> {
 
 const settings = parseSettings(process.env);
 if (!settings.ok) {
-  console.error(`The server's settings are incomplete (see docs/server.md):\n${settings.error}`);
+  console.error(`The server's settings are missing or invalid (see docs/server.md):\n${settings.error}`);
   process.exit(1);
 }
 

@@ -85,7 +85,8 @@ function parseSellers(environment: Environment): Result<SellerSettings[], string
 export function parseSettings(environment: Environment): Result<Settings, string> {
   const server = ServerEnvironment(omitEmptyValues(Object.entries(environment)));
   const sellers = parseSellers(environment);
-  if (server instanceof type.errors)
+  if (server instanceof type.errors) {
     return fail(sellers.ok ? server.summary : `${server.summary}\n${sellers.error}`);
+  }
   return sellers.ok ? succeed({ ...server, sellers: sellers.value }) : sellers;
 }

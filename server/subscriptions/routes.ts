@@ -1,14 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { PRODUCT_ID, SUBSCRIPTION_ENDPOINTS } from '../../contract/subscriptions';
-import type { CountryCode } from '../../src/domain/countries';
 import { authenticateRequest, getTokenHash } from '../accounts/sessions';
 import { addEndpoint } from '../http/endpoints';
 import type { Services } from '../services';
 import { getPlan } from './plans';
-
-export function getWebhookPath(country: CountryCode): string {
-  return `/v1/webhooks/payments/${country}`;
-}
 
 export function registerSubscriptionRoutes(app: FastifyInstance, services: Services): void {
   const { database, plans, rateLimiter, subscriptions } = services;
@@ -42,7 +37,7 @@ export function registerSubscriptionRoutes(app: FastifyInstance, services: Servi
   );
 
   for (const { country } of plans) {
-    app.post(getWebhookPath(country), async (request) => {
+    app.post(`/v1/webhooks/payments/${country}`, async (request) => {
       await subscriptions.handleWebhook(country, request);
       return {};
     });

@@ -106,9 +106,7 @@ export class SubscriptionService {
   private async createSubscription(terms: NewSubscription): Promise<Subscription & Checkout> {
     // The row is committed first, so that a checkout whose reply is lost can be found again.
     const subscription = await this.store.insert(terms);
-    return {
-      ...subscription,
-      ...(await getPlan(this.plans, terms.country).provider.createCheckout(subscription)),
-    };
+    const checkout = await getPlan(this.plans, terms.country).provider.createCheckout(subscription);
+    return { ...subscription, ...checkout };
   }
 }

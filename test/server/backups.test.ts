@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { BACKUP_ENDPOINTS, BACKUP_LIMITS } from '../../contract/backups';
 import { ApiClient } from './support/api-client';
 import { createDayUnit, createPush, pullAllPages, pullAllUnits } from './support/backup-units';
-import { runInParallel, START_MS, startDeployment } from './support/deployment';
+import { START_MS, startDeployment } from './support/deployment';
 
 const { pull, push } = BACKUP_ENDPOINTS;
-const { database, signIn, startCopy } = await startDeployment();
+const { database, signIn, startCopy, waitForBlockedQueries } = await startDeployment();
 
 async function createDriverWithBackup(unitCount: number, document?: string) {
   const driver = await signIn();
@@ -81,13 +81,20 @@ test.each([
   expect(await driver.getOutcome(pull, input)).toBe(expectedOutcome);
 });
 
-test('one of several parallel pushes to two copies is stored, and the others are stale', async () => {
+test('of two simultaneous pushes to two copies, one is stored and the other is stale', async () => {
   const driver = await signIn();
   const clients = [driver, new ApiClient(await startCopy(), driver.token)];
-  const outcomes = await runInParallel(6, (index) =>
-    clients[index % 2].getOutcome(push, createPush(0, createDayUnit(index))),
-  );
-  expect(outcomes.filter((outcome) => outcome === 'backupStale')).toHaveLength(5);
+  const pushes = await database.runTransaction(async (transaction) => {
+    await transaction.query('LOCK TABLE backup_units');
+    const blockedPushes = clients.map((client, index) =>
+      client.getOutcome(push, createPush(0, createDayUnit(index))),
+    );
+    await waitForBlockedQueries(2);
+    return blockedPushes;
+  });
+
+  const outcomes = await Promise.all(pushes);
+  expect(outcomes.toSorted()).toEqual(['backupStale', 'ok']);
   expect(await pullAllUnits(driver)).toEqual([createDayUnit(outcomes.indexOf('ok'))]);
 });
 

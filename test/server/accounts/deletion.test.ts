@@ -58,7 +58,7 @@ test('deletion cancels a checkout that is being created at that moment', async (
   const checkout = startCheckout(driver);
   const releaseReply = await heldReply;
   const deletion = driver.callEndpoint(deleteAccount);
-  await deployment.waitForBlockedLock();
+  await deployment.waitForBlockedQueries(1);
   releaseReply();
   await deletion;
   expect((await checkout).status).toBe('cancelled');

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { SUBSCRIPTION_ENDPOINTS } from '../../../contract/subscriptions';
 import { ApiClient } from '../support/api-client';
-import { createEmail, type Driver, runInParallel, startDeployment } from '../support/deployment';
+import { createEmail, type Driver, startDeployment } from '../support/deployment';
 import { createPurchaseSteps } from '../support/purchases';
 
 const { getPlan, start, getStatus } = SUBSCRIPTION_ENDPOINTS;
@@ -42,14 +42,20 @@ test("a checkout asks for the country's price in decimal pesos, monthly", async 
   });
 });
 
-test('parallel taps at two copies make one subscription', async () => {
+test('a double tap that reaches two copies makes one subscription', async () => {
   const driver = await signIn();
   const clients = [driver, new ApiClient(await startCopy(), driver.token)];
-  const replies = await runInParallel(6, (index) =>
-    clients[index % 2].callEndpoint(start, { country: 'MX', payerEmail: driver.email }),
+  const heldReply = mercadoPago.holdNextReply('POST /preapproval');
+  const taps = clients.map((client) =>
+    client.callEndpoint(start, { country: 'MX', payerEmail: driver.email }),
   );
+  const releaseReply = await heldReply;
+  await deployment.waitForBlockedQueries(1);
+  releaseReply();
+
+  const [firstReply, secondReply] = await Promise.all(taps);
+  expect(secondReply).toEqual(firstReply);
   expect(listPreapprovals(driver)).toHaveLength(1);
-  expect(new Set(replies.map(({ checkoutUrl }) => checkoutUrl)).size).toBe(1);
 });
 
 test("a change of the payer's e-mail cancels the open checkout", async () => {

@@ -8,7 +8,7 @@ import { createPurchaseSteps, FIRST_RENEWAL_MS } from '../support/purchases';
 // The clock stands still, so no check falls due and `getStatus` shows only what webhooks have stored.
 const { getStatus } = SUBSCRIPTION_ENDPOINTS;
 const deployment = await startDeployment();
-const { url, mercadoPago, waitForBlockedLock } = deployment;
+const { url, mercadoPago, waitForBlockedQueries } = deployment;
 const { createDriverAtCheckout, sendWebhook } = createPurchaseSteps(deployment);
 
 async function createUnseenPayment(paymentStatus = 'approved') {
@@ -56,7 +56,7 @@ test("a slow read for the approval's webhook does not overwrite the refund", asy
 
   payment.status = 'refunded';
   const refundWebhook = sendWebhook('payment', payment.id);
-  await waitForBlockedLock();
+  await waitForBlockedQueries(1);
   releaseReply();
   await Promise.all([approvalWebhook, refundWebhook]);
   expect(await driver.callEndpoint(getStatus)).toMatchObject({ state: 'expired' });

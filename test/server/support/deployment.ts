@@ -104,11 +104,13 @@ export async function startDeployment() {
     return JSON.stringify(await services.database.query("SELECT schema_to_xml('public', true, false, '')"));
   }
 
-  /** Resolves once a request is waiting for an account's lock. */
-  async function waitForBlockedLock(): Promise<void> {
+  /** Resolves once `queryCount` queries are waiting for a lock. */
+  async function waitForBlockedQueries(queryCount: number): Promise<void> {
     const sql =
-      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'";
-    await vi.waitUntil(async () => (await services.database.query(sql)).length > 0, { timeout: 15_000 });
+      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    await vi.waitUntil(async () => (await services.database.query(sql)).length >= queryCount, {
+      timeout: 15_000,
+    });
   }
 
   const resources = {
@@ -120,5 +122,5 @@ export async function startDeployment() {
     mercadoPago,
     logLines,
   };
-  return { ...resources, requestCode, signIn, startCopy, runJobs, dumpDatabase, waitForBlockedLock };
+  return { ...resources, requestCode, signIn, startCopy, runJobs, dumpDatabase, waitForBlockedQueries };
 }

@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const SEPARATE_SUITES = ['server', 'faults', 'android'];
 
 export default defineConfig({
   test: {
+    // A server test file opens up to 30 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 600_000,
     setupFiles: ['test/support/seed-property-tests.ts'],

@@ -65,7 +65,7 @@ describe('Kotlin and TypeScript agree on', () => {
     const expected = listSignatures(declarations.join('\n'), /^ {2}(?!add\w*Listener)(\w+)\((.*)\):/gm);
 
     expect(expected).toContain('showOffer(offer,content)');
-    expect(listSignatures(kotlin, /Function(?:<\w+>)?\("(\w+)"\) \{(.* ->)?/g)).toEqual(expected);
+    expect(listSignatures(kotlin, /Function\("(\w+)"\) \{(.* ->)?/g)).toEqual(expected);
   });
 
   test('which functions return a promise', () => {

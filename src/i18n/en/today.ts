@@ -27,6 +27,7 @@ export const today: Messages['today'] = {
     vehicle: 'Vehicle',
     fixedCost: (amount) => `Also covers your fixed cost of ${amount} a day.`,
     floorApplies: (plannedRate) => `This is your minimum from Settings. Your goal needs only ${plannedRate}.`,
+    ignoresRecords: 'Not counting the day so far.',
     setUpVehicle: { car: 'Set up car', motorcycle: 'Set up motorcycle' },
     save: 'Save plan',
   },

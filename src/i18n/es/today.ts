@@ -25,6 +25,7 @@ export const today = {
     vehicle: 'Vehículo',
     fixedCost: (amount: string) => `También cubre tu costo fijo de ${amount} al día.`,
     floorApplies: (plannedRate: string) => `Es tu mínimo de Ajustes. Para tu meta bastan ${plannedRate}.`,
+    ignoresRecords: 'Sin contar lo que ya llevas en el día.',
     setUpVehicle: { car: 'Configurar auto', motorcycle: 'Configurar moto' },
     save: 'Guardar plan',
   },

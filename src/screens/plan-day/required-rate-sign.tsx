@@ -23,6 +23,8 @@ export function RequiredRateSign({ date, goalNet, plannedHours }: RequiredRateSi
   const { today } = messages;
   const fixedCost = useServiceData(({ plans }) => plans.getFixedCost(date), [date]);
   const { thresholds } = useServiceData(({ settings }) => settings.getPreferences(), []);
+  const { trips, expenses, sessions } = useServiceData(({ days }) => days.getDay(date), [date]);
+  const hasRecords = trips.length + expenses.length + sessions.length > 0;
   const plannedRate = goalNet && plannedHours ? getPlannedRate({ goalNet, plannedHours, fixedCost }) : null;
   const requiredRate = plannedRate && applyHourlyFloor(plannedRate, thresholds);
 
@@ -37,6 +39,7 @@ export function RequiredRateSign({ date, goalNet, plannedHours }: RequiredRateSi
         <Text variant="caption">{today.plan.floorApplies(formatMoney(toPerHour(plannedRate)))}</Text>
       )}
       {fixedCost > 0 && <Text variant="caption">{today.plan.fixedCost(formatMoney(fixedCost))}</Text>}
+      {hasRecords && <Text variant="caption">{today.plan.ignoresRecords}</Text>}
     </SignPanel>
   );
 }

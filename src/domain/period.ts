@@ -17,6 +17,7 @@ export interface PeriodSummary {
   dailyNets: DailyNet[];
   /** Newest first. */
   recordedDates: LocalDate[];
+  /** Null while every net is zero, when there is nothing to chart. */
   bestDay: DailyNet | null;
   plannedDayCount: number;
   reachedGoalCount: number;
@@ -40,7 +41,7 @@ export function summarizePeriod(range: DateRange, days: readonly Day[]): PeriodS
       (date) => netsByDate.get(date) ?? { date, net: ZERO_CENTAVOS, isGoalReached: false },
     ),
     recordedDates: days.map((day) => day.date),
-    bestDay: recordedNets.sort((first, second) => second.net - first.net)[0] ?? null,
+    bestDay: findBestDay(recordedNets),
     plannedDayCount: days.filter((day) => day.plan).length,
     reachedGoalCount: recordedNets.filter((dailyNet) => dailyNet.isGoalReached).length,
   };
@@ -55,6 +56,10 @@ export function listCostShares({ costs, income, totalCost }: Totals) {
 
 function toDailyNet({ date, totals, progress }: Day): DailyNet {
   return { date, net: totals.net, isGoalReached: progress?.isGoalReached ?? false };
+}
+
+function findBestDay(dailyNets: readonly DailyNet[]): DailyNet | null {
+  return dailyNets.filter(({ net }) => net !== 0).sort((first, second) => second.net - first.net)[0] ?? null;
 }
 
 function listDates({ from, to }: DateRange): LocalDate[] {

@@ -62,6 +62,12 @@ export function createFormatters(language: Language, country: CountryCode) {
     return String(value).replace('.', decimalSeparator);
   }
 
+  function formatMoneyField(amount: Centavos | null): string {
+    if (amount === null) return '';
+    const digits = amount % CENTAVOS_PER_PESO === 0 ? 0 : 2;
+    return toPesos(amount).toFixed(digits).replace('.', decimalSeparator);
+  }
+
   function formatDate(date: LocalDate, style: DateStyle): string {
     return format(parseISO(date), DATE_PATTERNS[language][style], { locale: DATE_LOCALES[language] });
   }
@@ -73,7 +79,7 @@ export function createFormatters(language: Language, country: CountryCode) {
     formatDistance: (metres: number) => `${distanceFormat.format(toKm(metres))} km`,
     formatDuration,
     formatFieldValue,
-    formatMoneyField: (amount: Centavos | null) => (amount === null ? '' : formatFieldValue(toPesos(amount))),
+    formatMoneyField,
     formatDate,
     formatDateTitle: (date: LocalDate, style: DateStyle) =>
       formatDate(date, style).replace(/^./, (initial) => initial.toUpperCase()),

@@ -2,13 +2,18 @@ import { describe, expect, test } from 'vitest';
 import { findReceiptMismatch } from '../../src/domain/fuel-receipt';
 import { MS_PER_DAY } from '../../src/domain/units';
 import { startApp, type TestApp } from '../support/app';
-import { addExpense, driveMinutes, startCapturingApp, startPlannedApp, takeOffer } from '../support/driver';
-
-const MONDAY = '2027-03-01';
+import {
+  addExpense,
+  driveMinutes,
+  START_DATE,
+  startCapturingApp,
+  startPlannedApp,
+  takeOffer,
+} from '../support/driver';
 
 function findMismatchAfterReceipt(app: TestApp, pesos: number, overrides = {}) {
-  addExpense(app, 'fuel', pesos, { date: MONDAY, ...overrides });
-  return findReceiptMismatch(app.days.getDay(MONDAY), app.days.getCurrentDate());
+  addExpense(app, 'fuel', pesos, { date: START_DATE, ...overrides });
+  return findReceiptMismatch(app.days.getDay(START_DATE), app.days.getCurrentDate());
 }
 
 // Fuel costs 2 pesos a km, so the 8 planned hours at 25 km/h are expected to burn 400 pesos.
@@ -34,7 +39,7 @@ test('hours already driven count by their distance', async () => {
 
 test('a closed day is compared with its real distance alone', () => {
   const app = startPlannedApp();
-  app.session.closeDay(MONDAY, { actualPayout: null, actualDistanceMetres: 30_000 });
+  app.session.closeDay(START_DATE, { actualPayout: null, actualDistanceMetres: 30_000 });
 
   expect(findMismatchAfterReceipt(app, 50)).toBeNull();
 });

@@ -5,7 +5,7 @@ import { EXPENSE_CATEGORIES } from '../../src/domain/expense';
 import { fromPesos, roundToCentavos, toPesos } from '../../src/domain/money';
 import { MS_PER_DAY, toKm } from '../../src/domain/units';
 import { startApp, type TestApp } from '../support/app';
-import { addExpense, completeOnboarding, planDay, startPlannedApp } from '../support/driver';
+import { addExpense, completeOnboarding, planDay, START_DATE, startPlannedApp } from '../support/driver';
 import { parseCsv, sumColumn } from '../support/parse-csv';
 
 const ignoreProgress = () => {};
@@ -120,7 +120,7 @@ describe('totals', () => {
         }
         for (const expense of expenses)
           app.expenses.saveExpense({ ...app.expenses.createDraft(), ...expense });
-        app.session.closeDay('2027-03-01', actuals);
+        app.session.closeDay(START_DATE, actuals);
 
         const rows = await exportRows(app);
 

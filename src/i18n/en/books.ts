@@ -22,19 +22,17 @@ export const books: Messages['books'] = {
     goal: (goal) => `Goal of ${goal}`,
     shortOfGoal: (remaining, goal) => `${remaining} short of your ${goal} goal`,
     breakdown: 'How the day adds up',
-    editPlan: 'Edit the plan',
     addPlan: 'I did drive',
     noRecords: 'This day has no trips or expenses. Add any that are missing.',
   },
   closeDay: {
-    edit: 'Edit the closing figures',
+    edit: 'Edit closing',
     introduction: 'With your real figures, the day is exact.',
     payout: 'What you were paid, cash and tips included',
     payoutHint: (recorded) => `From all your apps. Replaces the ${recorded} you recorded.`,
     distance: 'Total km driven',
     distanceHint: (recorded) => `With and without a passenger. Your trips add up to ${recorded}.`,
     optional: 'Optional',
-    closed: 'Day closed',
   },
   expense: {
     editTitle: 'Edit expense',
@@ -50,8 +48,8 @@ export const books: Messages['books'] = {
     netUnchanged: (net) => `Day net stays at ${net}`,
     isDayFuel: "It is this day's fuel",
     receiptUses: {
-      chargeDay: 'Charged in place of the estimate by distance.',
-      recordOnly: 'Only recorded. Each day pays for its own km.',
+      chargeDay: 'Replaces the estimate by km',
+      recordOnly: 'Only recorded: the day goes by km',
     },
     mismatches: {
       severalDayTank: {

@@ -3,7 +3,7 @@ import type { Messages } from '../es';
 export const settings: Messages['settings'] = {
   sections: {
     vehicles: 'Vehicle and fuel',
-    calculation: 'Your numbers',
+    calculation: 'Minimums and costs',
     alerts: 'Offer alerts',
     data: 'Your data',
   },
@@ -25,7 +25,8 @@ export const settings: Messages['settings'] = {
     none: 'No fixed cost or withholding',
     introduction: 'Past days and the trips you already recorded do not change.',
     fixedCost: 'Fixed cost per working day',
-    fixedCostHint: "Such as rent or insurance. It is charged by itself, so don't also add it as an expense.",
+    fixedCostHint:
+      "Such as rent or insurance. Rinde subtracts it for you, so don't also add it as an expense.",
     withheldPercent: 'Withheld by the platforms',
     withheldPercentHint:
       'What is taken off the offered fare, such as tax. Leave it empty if you get the whole fare.',

@@ -20,19 +20,17 @@ export const books = {
     goal: (goal: string) => `Meta de ${goal}`,
     shortOfGoal: (remaining: string, goal: string) => `A ${remaining} de tu meta de ${goal}`,
     breakdown: 'Las cuentas del día',
-    editPlan: 'Cambiar el plan',
     addPlan: 'Sí manejé',
     noRecords: 'Este día no tiene viajes ni gastos. Agrega los que falten.',
   },
   closeDay: {
-    edit: 'Corregir el cierre',
+    edit: 'Corregir cierre',
     introduction: 'Con tus cifras reales, el día queda exacto.',
     payout: 'Lo que cobraste, con efectivo y propinas',
     payoutHint: (recorded: string) => `De todas tus apps. Reemplaza los ${recorded} que anotaste.`,
     distance: 'Km que manejaste en total',
     distanceHint: (recorded: string) => `Con y sin pasajero. Tus viajes suman ${recorded}.`,
     optional: 'Opcional',
-    closed: 'Día cerrado',
   },
   expense: {
     editTitle: 'Corregir gasto',
@@ -48,8 +46,8 @@ export const books = {
     netUnchanged: (net: string) => `Lo libre del día se queda en ${net}`,
     isDayFuel: 'Es el combustible de este día',
     receiptUses: {
-      chargeDay: 'Se descuenta en lugar del estimado por km.',
-      recordOnly: 'Solo se anota. Cada día paga sus propios km.',
+      chargeDay: 'Reemplaza el estimado por km',
+      recordOnly: 'Solo se anota: el día va por km',
     },
     mismatches: {
       severalDayTank: {
@@ -67,7 +65,7 @@ export const books = {
           'Este día no tiene viajes. Si solo lo anotas, cada día paga sus km y no se cuenta dos veces.',
       },
     },
-    receiptActions: { recordOnly: 'Solo anotar', chargeDay: 'Descontar de este día' },
+    receiptActions: { recordOnly: 'Solo anotar', chargeDay: 'Descontar' },
     saved: 'Gasto guardado',
     delete: 'Borrar gasto',
     deleted: 'Gasto borrado',
@@ -78,7 +76,7 @@ export const books = {
     distance: 'Distancia',
     duration: 'Tiempo',
     includePickup: 'Incluye la ida por el pasajero.',
-    net: 'Libre tras el combustible',
+    net: 'Te deja libre',
     otherTip: 'Otra',
     amounts: {
       tip: { title: 'Propina', hint: 'Déjalo vacío si no hubo.' },
@@ -97,7 +95,7 @@ export const books = {
     finalFareApplies: (amount: string) => `Cuenta la tarifa final de ${amount}, no la ofrecida`,
     fixedPayout: {
       title: (payout: string) => `Cerraste este día con ${payout} cobrados`,
-      message: 'Ese total manda: las tarifas y propinas ya no lo cambian.',
+      message: 'Ese es el total del día, aunque cambies tarifas o propinas.',
     },
     saved: 'Viaje guardado',
     delete: 'Borrar viaje',

@@ -1,7 +1,7 @@
 export const settings = {
   sections: {
     vehicles: 'Vehículo y combustible',
-    calculation: 'Tus cuentas',
+    calculation: 'Mínimos y costos',
     alerts: 'Avisos de ofertas',
     data: 'Tus datos',
   },
@@ -23,7 +23,7 @@ export const settings = {
     none: 'Sin costo fijo ni retención',
     introduction: 'Tus días pasados y los viajes que ya anotaste no cambian.',
     fixedCost: 'Costo fijo por día trabajado',
-    fixedCostHint: 'Por ejemplo, renta o seguro. Se descuenta solo: no lo anotes también como gasto.',
+    fixedCostHint: 'Por ejemplo, renta o seguro. Rinde ya lo descuenta: no lo anotes también como gasto.',
     withheldPercent: 'Retención de las plataformas',
     withheldPercentHint:
       'Lo que te quitan de la tarifa ofrecida, como impuestos. Déjalo vacío si la recibes completa.',

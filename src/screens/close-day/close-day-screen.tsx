@@ -15,6 +15,7 @@ import { useParsedForm } from '../shared/use-parsed-form';
 import { useServiceData } from '../shared/use-service-data';
 import { useServices } from '../shared/use-services';
 import { useWrite } from '../shared/use-write';
+import { OfferNotices } from '../today/offer-notices';
 
 const NO_ACTUALS: DayActuals = { actualPayout: null, actualDistanceMetres: null };
 
@@ -38,6 +39,7 @@ export function CloseDayScreen({ navigation, route }: ScreenProps<'CloseDay'>) {
       subtitle={formatDateTitle(date, 'long')}
       footer={<Button label={messages.common.closeDay} onPress={closeDay} />}
     >
+      <OfferNotices />
       <Text tone="secondary">{labels.introduction}</Text>
       <FormField
         control={form.control}

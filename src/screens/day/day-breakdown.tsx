@@ -5,14 +5,14 @@ import { AmountRow } from '../../ui/amount-row';
 import { useLocalization } from '../shared/use-localization';
 
 /** Leads from the fares, through each cost, to the day's net. */
-export function DayBreakdown({ day: { totals, fuelMethod, plan } }: { day: Day }) {
+export function DayBreakdown({ day: { totals, fuelMethod } }: { day: Day }) {
   const { messages, country, formatMoney, formatDeduction } = useLocalization();
   const labels = messages.books.totals;
   const costLabels = { ...messages.common.expenseCategories[country], fuel: labels.fuelMethods[fuelMethod] };
 
   return (
     <View>
-      {plan && <AmountRow label={labels.fares(totals.tripCount)} value={formatMoney(totals.fares)} />}
+      <AmountRow label={labels.fares(totals.tripCount)} value={formatMoney(totals.fares)} />
       {totals.tips > 0 && <AmountRow label={labels.tips} value={formatMoney(totals.tips)} />}
       {totals.payoutAdjustment !== 0 && (
         <AmountRow label={labels.payoutAdjustment} value={formatMoney(totals.payoutAdjustment)} />

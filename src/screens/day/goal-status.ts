@@ -5,7 +5,7 @@ import type { Day } from '../../domain/day';
 
 const GOAL_STATUSES = {
   reached: { messageKey: 'goalReached', icon: Flag, tone: 'positive' },
-  notReached: { messageKey: 'goalNotReached', icon: FlagOff, tone: 'action' },
+  notReached: { messageKey: 'goalNotReached', icon: FlagOff, tone: 'secondary' },
   noPlan: { messageKey: 'dayOff', icon: Coffee, tone: 'secondary' },
 } as const;
 

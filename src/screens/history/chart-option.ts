@@ -7,6 +7,9 @@ import { type Colors, fontFamilies, spacing } from '../../ui/tokens';
 const AXIS_FONT_SIZE = 12;
 const DAYS_PER_WEEK = 7;
 
+/** Tells a missed goal from a reached one by lightness as well as by hue. */
+const MISSED_GOAL_OPACITY = 0.62;
+
 export function createChartOption(
   dailyNets: readonly DailyNet[],
   colors: Colors,
@@ -21,11 +24,18 @@ export function createChartOption(
   return {
     // On a phone, every frame of an animation renders the whole SVG again through React.
     animation: false,
-    grid: { top: spacing.sm, right: 0, bottom: 0, left: 0 },
+    // ECharts shrinks the grid until the labels fit `outerBounds`, but on a phone it only estimates their width.
+    grid: {
+      top: spacing.sm,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      outerBounds: { left: spacing.xs, right: spacing.xs },
+    },
     xAxis: {
       type: 'category',
       data: dailyNets.map(({ date }) => formatDate(date, isWeek ? 'dayName' : 'short')),
-      axisLabel: { ...labelStyle, interval: isWeek ? 0 : DAYS_PER_WEEK - 1 },
+      axisLabel: { ...labelStyle, interval: isWeek ? 0 : DAYS_PER_WEEK - 1, hideOverlap: true },
       axisLine: { lineStyle: { color: colors.secondaryText } },
       axisTick: { show: false },
     },
@@ -41,13 +51,15 @@ export function createChartOption(
       barCategoryGap: '28%',
       data: dailyNets.map((dailyNet) => ({
         value: toPesos(dailyNet.net),
-        itemStyle: { color: getBarColor(dailyNet, colors) },
+        itemStyle: getBarStyle(dailyNet, colors),
       })),
     },
   };
 }
 
-function getBarColor({ net, isGoalReached }: DailyNet, colors: Colors): string {
-  if (net < 0) return colors.negative;
-  return isGoalReached ? colors.positive : colors.action;
+function getBarStyle({ net, isGoalReached }: DailyNet, colors: Colors) {
+  if (net < 0) return { color: colors.negative };
+  return isGoalReached
+    ? { color: colors.positive }
+    : { color: colors.secondaryText, opacity: MISSED_GOAL_OPACITY };
 }

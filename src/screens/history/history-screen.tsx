@@ -36,5 +36,5 @@ export function HistoryScreen() {
 }
 
 const styles = StyleSheet.create({
-  viewChoice: { paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.sm },
+  viewChoice: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

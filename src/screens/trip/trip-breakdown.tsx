@@ -25,10 +25,8 @@ export function TripBreakdown({ trip }: { trip: Trip }) {
       {isPaidAsOffered && trip.withheld > 0 && (
         <AmountRow label={bubble.breakdown.withheld} value={formatDeduction(trip.withheld)} />
       )}
-      {isDriven && (
-        <AmountRow label={books.totals.fuelMethods.tripEstimates} value={formatDeduction(fuelCost)} />
-      )}
-      {/* Always rendered, so that choosing a tip does not move the buttons under the driver's finger. */}
+      {/* Rendered even at zero, so that a tip or a cancellation does not move the controls below. */}
+      <AmountRow label={books.totals.fuelMethods.tripEstimates} value={formatDeduction(fuelCost)} />
       <AmountRow label={amounts.tip.title} value={formatMoney(tip)} />
     </View>
   );

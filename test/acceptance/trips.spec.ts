@@ -1,0 +1,87 @@
+import { fromPesos } from '../../src/domain/money';
+import { START_DATE, startCapturingApp, startPlannedApp, takeOffer } from '../support/driver';
+import { fillNewTrip, getRow } from './support/books-flows';
+import { expectFigure } from './support/figures';
+import { expect, test } from './support/fixture';
+import { fillField, tapButton } from './support/flows';
+
+/** The trip pays 100 for 12 km, which burn 24. */
+async function startAppWithTrip() {
+  const app = await startCapturingApp();
+  takeOffer(app);
+  app.session.stopSession();
+  return app;
+}
+
+test('Add trip gives the verdict and its reason as the numbers are typed', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
+  const { verdicts, reasons } = drive.messages.bubble;
+
+  await fillNewTrip(drive, { fare: 100, km: 12, minutes: 25 });
+  await expect(drive.app.getByText(verdicts.green + reasons.meetsHourlyRate('$150'))).toBeVisible();
+
+  await fillField(drive, 'Offered fare', 60);
+  await expect(drive.app.getByText(verdicts.red + reasons.belowHourlyRate('$150'))).toBeVisible();
+});
+
+test('a final fare replaces the offered one, until it is undone', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: await startAppWithTrip(), language: 'en' });
+  await getRow(drive, '$100').click();
+
+  await getRow(drive, 'Final fare').click();
+  await fillField(drive, 'Final fare', '92,50');
+  await tapButton(drive, 'Save');
+  await expectFigure(drive, 'Net after fuel', '$68.50');
+
+  await tapButton(drive, 'Undo');
+  await expectFigure(drive, 'Net after fuel', '$76');
+});
+
+test("a corrected distance is priced at the trip's own fuel price", async ({ openDrive }) => {
+  const seed = await startAppWithTrip();
+  seed.settings.saveManualFuelPrice('regular', fromPesos(48));
+  const drive = await openDrive({ seed, language: 'en' });
+  await getRow(drive, '$100').click();
+
+  await getRow(drive, 'Edit fare, km or time').click();
+  await fillField(drive, 'Distance', 15);
+  await tapButton(drive, 'Save');
+
+  await expectFigure(drive, 'Fuel, estimated', '-$30');
+});
+
+test('Undo restores a deleted trip', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: await startAppWithTrip(), language: 'en' });
+  await getRow(drive, '$100').click();
+  await tapButton(drive, 'Delete trip');
+  await expectFigure(drive, 'Net so far', '$0');
+
+  await tapButton(drive, 'Undo');
+
+  await expectFigure(drive, 'Net so far', '$76');
+});
+
+test('Close day corrects its summary as the real payout and distance are typed', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: await startAppWithTrip(), language: 'en' });
+  await tapButton(drive, 'Close day');
+
+  await fillField(drive, 'cash and tips included', 130);
+  await fillField(drive, 'Total km driven', 20);
+
+  await expectFigure(drive, 'Adjustment to real payout', '$30');
+  await expectFigure(drive, 'Fuel, from real km', '-$40');
+  await expectFigure(drive, 'You keep', '$90');
+  await expectFigure(drive, 'Per km', '$4.50');
+});
+
+test('a trip on a day closed with a real payout says that the payout fixes the total', async ({
+  openDrive,
+}) => {
+  const seed = await startAppWithTrip();
+  seed.session.closeDay(START_DATE, { actualPayout: fromPesos(130), actualDistanceMetres: null });
+  const drive = await openDrive({ seed, language: 'en' });
+
+  await getRow(drive, '$100').click();
+
+  await expect(drive.app.getByRole('alert')).toContainText('You closed this day with a payout of $130');
+});

@@ -15,9 +15,10 @@ interface SwitchRowProps {
 /** The whole row is the switch, since Android's own is too small a target in a dashboard mount. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
+  const thumbColor = value ? colors.onAction : colors.secondaryText;
   const indicator = (
-    <View style={[styles.track, { backgroundColor: value ? colors.action : colors.secondaryText }]}>
-      <View style={[styles.thumb, value && styles.checkedThumb, { backgroundColor: colors.onAction }]} />
+    <View style={[styles.track, { backgroundColor: value ? colors.action : colors.hairline }]}>
+      <View style={[styles.thumb, value && styles.checkedThumb, { backgroundColor: thumbColor }]} />
     </View>
   );
   return (

@@ -3,7 +3,7 @@ import type { GoalProgress } from './goal';
 import { PLANNED_HOURS_RANGE } from './input/limits';
 import { isRateAtLeast, toPerHour } from './rate';
 import { MS_PER_HOUR } from './units';
-import type { Thresholds } from './verdict';
+import { applyHourlyFloor, type Thresholds } from './verdict';
 
 /** The two moments at which the required rate stops being a useful guide. */
 export type DayPrompt = 'extendHours' | 'keepPlannedRate';
@@ -14,7 +14,8 @@ export function findDayPrompt(progress: GoalProgress, thresholds: Thresholds): D
 
   const plannedRate = getPlannedRate(plan);
   if (progress.isGoalReached) {
-    return thresholds.minNetPerHour < toPerHour(plannedRate) ? 'keepPlannedRate' : null;
+    const requiredPerHour = toPerHour(applyHourlyFloor(progress.requiredRate, thresholds));
+    return requiredPerHour < toPerHour(plannedRate) ? 'keepPlannedRate' : null;
   }
 
   const isLastHour = progress.capturedMs > 0 && progress.remainingMs <= MS_PER_HOUR;

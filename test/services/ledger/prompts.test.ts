@@ -8,6 +8,7 @@ test.each([
   ['in the last hour when on track', 430, 1124, null],
   ['in the last hour when behind', 430, 500, 'extendHours'],
   ['on reaching the goal', 300, 1224, 'keepPlannedRate'],
+  ['on reaching the goal over the planned hours', 500, 1224, null],
 ])('chooses the prompt %s', async (_name, minutes, fare, expected) => {
   const app = await startCapturingApp();
   takeOffer(app, { fare });

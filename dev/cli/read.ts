@@ -5,8 +5,7 @@ import { type } from 'arktype';
 import { COUNTRY_CODES } from '../../src/domain/countries';
 import { type Recording, readRecordings, recordingSchema } from '../recognition/read-recordings';
 
-const USAGE =
-  'Usage: npm run read -- SCREENSHOT [--country MX|AR] [--text], or npm run read -- RECORDINGS.jsonl';
+const USAGE = 'Usage: npm run read -- SCREENSHOT [--text], or npm run read -- RECORDINGS.jsonl';
 
 const parseRecording = type('string.json.parse').to(recordingSchema);
 
@@ -20,31 +19,38 @@ async function loadRecordings(path: string): Promise<Recording[]> {
   });
 }
 
-async function recognizeScreenshot(path: string, country: Recording['country']): Promise<Recording> {
+/** A screenshot does not name its country, so it is read as each, and the one whose fares fit is kept. */
+async function readScreenshot(path: string) {
   // Loading the engine takes a second, which recorded text does not need.
   const { assertImageSize, recognizeText } = await import('../recognition/recognize-text');
   assertImageSize((await stat(path)).size);
   const { lines, boxes } = await recognizeText(await readFile(path));
-  return { country, frames: [{ ms: 0, lines, boxes }] };
+  const recordings = COUNTRY_CODES.map((country) => ({ country, frames: [{ ms: 0, lines, boxes }] }));
+  const results = await readRecordings(recordings);
+  const index = Math.max(
+    0,
+    results.findIndex(({ offers }) => offers.length > 0),
+  );
+  return { recording: recordings[index], result: results[index] };
 }
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { country: { type: 'string', default: 'MX' }, text: { type: 'boolean' } },
+    options: { text: { type: 'boolean' } },
   });
-  const country = COUNTRY_CODES.find((code) => code === values.country.toUpperCase());
   const [file] = positionals;
-  if (!country || !file || positionals.length > 1) throw new Error(USAGE);
+  if (!file || positionals.length > 1) throw new Error(USAGE);
 
   // npm runs scripts in the project root, and keeps the caller's directory in INIT_CWD.
   const path = resolve(process.env.INIT_CWD ?? '.', file);
   if (!(await stat(path).catch(() => undefined))?.isFile()) throw new Error(`There is no file at ${path}.`);
-  const recordings = path.endsWith('.jsonl')
-    ? await loadRecordings(path)
-    : [await recognizeScreenshot(path, country)];
-  for (const result of values.text ? recordings : await readRecordings(recordings)) {
-    console.log(JSON.stringify(result));
+  if (path.endsWith('.jsonl')) {
+    for (const result of await readRecordings(await loadRecordings(path)))
+      console.log(JSON.stringify(result));
+  } else {
+    const { recording, result } = await readScreenshot(path);
+    console.log(JSON.stringify(values.text ? recording : result));
   }
 }
 

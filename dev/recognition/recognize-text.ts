@@ -23,7 +23,8 @@ let engine: ReturnType<typeof Ocr.create> | undefined;
 export async function recognizeText(imageBytes: Uint8Array): Promise<RecognizedText> {
   assertImageSize(imageBytes.byteLength);
   const { png, size, scale } = await decodeImage(imageBytes);
-  engine ??= Ocr.create();
+  // ONNX Runtime's worker threads busy-wait, which starves the bundler and the browser on a small machine.
+  engine ??= Ocr.create({ onnxOptions: { intraOpNumThreads: 1 } });
   // @ts-expect-error `detect` is typed for a path, and passes its argument to sharp, which also takes a buffer.
   const detections = await (await engine).detect(png);
   return {

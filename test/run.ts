@@ -12,7 +12,7 @@ const SUITES = [
 const OUTCOME_TEXTS = {
   passed: 'passed',
   failed: 'FAILED',
-  skipped: 'did not run: set DATABASE_URL to a PostgreSQL role that may create databases',
+  skipped: 'did not run, nor did the browser tests that use it: DATABASE_URL is not set',
 };
 
 function runSuite({ name, needsDatabase }: (typeof SUITES)[number]): keyof typeof OUTCOME_TEXTS {

@@ -6,6 +6,7 @@ import { acceptDroppedScreenshots } from '../phone/accept-dropped-screenshots';
 import type { Phone } from '../phone/phone';
 import { createBrowserPorts } from './browser-ports';
 import { observeLauncher } from './observe-launcher';
+import './covered-screens.css';
 
 const Chart = lazy(() => import('../browser-chart'));
 

@@ -49,6 +49,8 @@ export function connectToCore(store: PhoneStore, clock: Clock, nativeEvents: Nat
 
   function setCoreStatus(coreStatus: CoreStartResult): void {
     store.setState({ coreStatus });
+    // A card that waited for the compiler must still get its full time on the bubble.
+    lastMonotonicMs = clock.getMonotonicMs();
     for (const pending of pendingRequests.splice(0)) dispatchRequest(pending);
   }
 

@@ -1,0 +1,9 @@
+/*
+ * On the web, the stack navigator hides a covered screen with an inline `display: none`, so FlashList measures
+ * its rows at 0 px. Android keeps their layout.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  /* biome-ignore lint/complexity/noImportantStyles: overrides an inline style */
+  display: flex !important;
+  visibility: hidden;
+}

@@ -51,6 +51,7 @@ test('acceptance check 10: offline, prices fetched 8 days ago are listed with a 
   const dateLine = drive.app.getByText('List of').locator('..');
   await listNearbyStations(drive);
   await expect(dateLine).toHaveText('List of Mar 1, 2027');
+  const onlineRowCount = await getStationRows(drive).count();
   await getStationRows(drive).first().click();
   await drive.setOffline(true);
   await drive.advanceClock(8 * MS_PER_DAY);
@@ -59,7 +60,7 @@ test('acceptance check 10: offline, prices fetched 8 days ago are listed with a 
   await openFuelPrice(drive);
 
   await expect(drive.app.getByText("Couldn't update the list")).toBeVisible();
-  await expect(getStationRows(drive)).toHaveCount(8);
+  await expect(getStationRows(drive)).toHaveCount(onlineRowCount);
   await expect(dateLine).toHaveText('List of Mar 1, 2027Stale');
 });
 

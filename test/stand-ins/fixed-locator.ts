@@ -10,11 +10,6 @@ export const CAPITAL_POSITIONS: Record<CountryCode, Position> = {
 
 export class FixedLocator implements Locator {
   result: Result<Position, LocationFailure> = succeed(CAPITAL_POSITIONS.MX);
-  /** Replies wait for this promise. */
-  replyGate: Promise<unknown> = Promise.resolve();
 
-  async findApproximatePosition() {
-    await this.replyGate;
-    return this.result;
-  }
+  findApproximatePosition = async () => this.result;
 }

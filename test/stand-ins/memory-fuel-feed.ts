@@ -6,15 +6,12 @@ export class MemoryFuelFeed implements FuelFeed {
   /** Null fails every download. */
   snapshot: FuelSnapshot | null = null;
   requests: { country: CountryCode; etag: string | null }[] = [];
-  /** Replies wait for this promise. */
-  replyGate: Promise<unknown> = Promise.resolve();
 
-  async downloadSnapshot(country: CountryCode, etag: string | null): Promise<SnapshotDownload> {
+  downloadSnapshot = async (country: CountryCode, etag: string | null): Promise<SnapshotDownload> => {
     this.requests.push({ country, etag });
-    await this.replyGate;
     if (this.snapshot?.country !== country) return { outcome: 'failed' };
     const currentEtag = String(this.snapshot.fetchedAt);
     if (etag === currentEtag) return { outcome: 'unchanged' };
     return { outcome: 'changed', snapshot: this.snapshot, etag: currentEtag };
-  }
+  };
 }

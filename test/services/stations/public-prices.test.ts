@@ -1,22 +1,11 @@
 import { expect, test } from 'vitest';
 import { fromPesos } from '../../../src/domain/money';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../src/domain/units';
+import { enterForeground, flushPromises, holdNextReply } from '../../support/account';
 import { restartApp, type TestApp } from '../../support/app';
-import {
-  chooseStation,
-  chooseTypicalPrice,
-  flushPromises,
-  holdReplies,
-  publishPrices,
-  startCachedApp,
-} from './support';
+import { chooseStation, chooseTypicalPrice, publishPrices, startCachedApp } from './support';
 
 const findPrice = (app: TestApp) => app.settings.findFuelPrice('regular');
-
-async function enterForeground({ ports }: TestApp): Promise<void> {
-  ports.device.enterForeground();
-  await flushPromises();
-}
 
 /** Follows station 3, at 26, and a refresh is due. */
 async function startFollowingApp(): Promise<TestApp> {
@@ -86,11 +75,11 @@ test('a station that leaves the feed keeps its price, which turns stale', async 
 test('a price typed during a download stays', async () => {
   const app = await startFollowingApp();
   await publishPrices(app, 23, 25, 27);
-  const releaseReplies = holdReplies(app.ports.fuelFeed);
+  const releaseReply = holdNextReply(app.ports.fuelFeed, 'downloadSnapshot');
   const refresh = app.stations.refreshSnapshot();
 
   app.settings.saveManualFuelPrice('regular', fromPesos(25.5));
-  releaseReplies();
+  await releaseReply();
   await refresh;
 
   expect(findPrice(app)).toMatchObject({ pricePerLitre: 2550, source: 'manual' });

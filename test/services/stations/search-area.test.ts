@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { fail } from '../../../src/domain/result';
 import { CAPITAL_POSITIONS } from '../../stand-ins/fixed-locator';
+import { holdNextReply } from '../../support/account';
 import { restartApp, startApp } from '../../support/app';
-import { holdReplies } from './support';
 
 const PUEBLA = { name: 'Puebla', state: 'Puebla', position: { latitude: 19.04, longitude: -98.2 } };
 
@@ -31,11 +31,11 @@ test('a denied permission is reported and keeps the chosen city', async () => {
 
 test('a slow location fix does not replace a city chosen meanwhile', async () => {
   const { stations, ports } = startApp();
-  const releaseReplies = holdReplies(ports.locator);
+  const releaseReply = holdNextReply(ports.locator, 'findApproximatePosition');
   const request = stations.chooseCurrentPosition();
 
   stations.chooseCity(PUEBLA);
-  releaseReplies();
+  await releaseReply();
   await request;
 
   expect(stations.findArea().cityName).toBe('Puebla');
@@ -43,11 +43,11 @@ test('a slow location fix does not replace a city chosen meanwhile', async () =>
 
 test('a slow location fix writes nothing after all data is deleted', async () => {
   const { stations, deletion, ports } = startApp();
-  const releaseReplies = holdReplies(ports.locator);
+  const releaseReply = holdNextReply(ports.locator, 'findApproximatePosition');
   const request = stations.chooseCurrentPosition();
 
   await deletion.deleteAllData();
-  releaseReplies();
+  await releaseReply();
   await request;
 
   expect(stations.findArea()).toBeNull();

@@ -1,8 +1,9 @@
 import { expect, test, vi } from 'vitest';
 import { MS_PER_DAY } from '../../../src/domain/units';
+import { holdNextReply } from '../../support/account';
 import { createTestDatabase, restartApp, startApp } from '../../support/app';
 import { receiveOffer, startPlannedApp } from '../../support/driver';
-import { chooseStation, findList, holdReplies, publishPrices, startCachedApp } from './support';
+import { chooseStation, findList, publishPrices, startCachedApp } from './support';
 
 test('without a cache or a network, the refresh fails and there is no list', async () => {
   const app = startApp();
@@ -103,11 +104,11 @@ test('deleting all data deletes the cache', async () => {
 test('a download in flight writes nothing after all data is deleted', async () => {
   const app = startPlannedApp();
   await publishPrices(app, 24);
-  const releaseReplies = holdReplies(app.ports.fuelFeed);
+  const releaseReply = holdNextReply(app.ports.fuelFeed, 'downloadSnapshot');
   const refresh = app.stations.refreshSnapshot();
 
   await app.deletion.deleteAllData();
-  releaseReplies();
+  await releaseReply();
   await refresh;
 
   expect(findList(app)).toBeNull();

@@ -36,14 +36,3 @@ export function chooseTypicalPrice(app: TestApp): void {
   const list = findList(app);
   app.stations.chooseTypicalPrice(list, findTypicalPrice(list.stations));
 }
-
-/** Holds the stand-in's replies until the returned function is called. */
-export function holdReplies(standIn: { replyGate: Promise<unknown> }): () => void {
-  let release: () => void;
-  standIn.replyGate = new Promise<void>((resolve) => {
-    release = resolve;
-  });
-  return release;
-}
-
-export const flushPromises = () => new Promise(setImmediate);

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from '../../src/domain/units';
+import type { PaymentOutcome } from '../stand-ins/local-server/local-billing';
 import { startAppAfterTrial } from '../support/account';
 import { startPlannedApp } from '../support/driver';
 import { completeSignIn, expectText } from './support/account-flows';
@@ -13,6 +14,11 @@ async function signInAtPaywall(drive: Drive): Promise<void> {
   await tapButton(drive, drive.messages.session.start);
   await tapButton(drive, drive.messages.account.paywall.signIn);
   await completeSignIn(drive);
+}
+
+async function submitPayment(drive: Drive, outcome: PaymentOutcome): Promise<void> {
+  await tapButton(drive, drive.messages.account.paywall.subscribe);
+  await drive.settlePayment(outcome);
 }
 
 test('acceptance check 7: a session on a third date opens the Paywall', async ({ openDrive }) => {
@@ -41,8 +47,7 @@ test('a payment in process unlocks the session only once it is approved', async 
   const drive = await openDrive({ seed: await startAppAfterTrial() });
   const { paywall, subscription } = drive.messages.account;
   await signInAtPaywall(drive);
-  await tapButton(drive, paywall.subscribe);
-  await drive.settlePayment('pending');
+  await submitPayment(drive, 'pending');
   await expectText(drive, subscription.paymentInProcess);
   await expect(getRow(drive, paywall.subscribe)).toBeHidden();
 
@@ -55,12 +60,10 @@ test('a rejected payment can be made again', async ({ openDrive }) => {
   const drive = await openDrive({ seed: await startAppAfterTrial() });
   const { paywall, subscription } = drive.messages.account;
   await signInAtPaywall(drive);
-  await tapButton(drive, paywall.subscribe);
-  await drive.settlePayment('rejected');
+  await submitPayment(drive, 'rejected');
   await expectText(drive, subscription.paymentRejected);
 
-  await tapButton(drive, paywall.subscribe);
-  await drive.settlePayment('approved');
+  await submitPayment(drive, 'approved');
   await startSession(drive);
 });
 
@@ -68,8 +71,7 @@ test('a subscriber whose grace has run out is asked to connect, not to pay', asy
   const drive = await openDrive({ seed: await startAppAfterTrial() });
   const { paywall, subscription } = drive.messages.account;
   await signInAtPaywall(drive);
-  await tapButton(drive, paywall.subscribe);
-  await drive.settlePayment('approved');
+  await submitPayment(drive, 'approved');
   await drive.setOffline(true);
   await drive.advanceClock(3 * MS_PER_DAY);
   await planDay(drive);

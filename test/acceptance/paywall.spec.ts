@@ -58,7 +58,7 @@ test('a payment in process unlocks the session only once it is approved', async 
 
 test('a rejected payment can be made again', async ({ openDrive }) => {
   const drive = await openDrive({ seed: await startAppAfterTrial() });
-  const { paywall, subscription } = drive.messages.account;
+  const { subscription } = drive.messages.account;
   await signInAtPaywall(drive);
   await submitPayment(drive, 'rejected');
   await expectText(drive, subscription.paymentRejected);

@@ -12,7 +12,7 @@ const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 interface DevHostOptions {
   backend: Backend | null;
   /** Selects the fuel feed. Empty gives the sample. */
-  environment: NodeJS.ProcessEnv;
+  environment: Record<string, string | undefined>;
   /** An exported build to serve in place of Metro. */
   webBuildDirectory?: string;
 }

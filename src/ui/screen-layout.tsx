@@ -1,12 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { PAGE_MARGIN, sizes, spacing } from './tokens';
 import { useColors } from './use-colors';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface ScreenLayoutProps {
   title: string;
@@ -32,27 +33,26 @@ export function ScreenLayout({
 }: ScreenLayoutProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // Under edge-to-edge, Android no longer resizes the window for the keyboard.
+  const keyboardHeight = useKeyboardHeight();
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+    paddingBottom: isAboveTabBar ? 0 : insets.bottom + keyboardHeight,
   };
 
   return (
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
-      {/* Under edge-to-edge, Android no longer resizes the window for the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Header {...header} />
-        {hasOwnScroll ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
-      </KeyboardAvoidingView>
+      <Header {...header} />
+      {hasOwnScroll ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
     </View>
   );
 }

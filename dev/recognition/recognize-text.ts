@@ -17,7 +17,14 @@ export interface RecognizedText {
 
 export class InvalidImageError extends Error {}
 
-let engine: ReturnType<typeof Ocr.create> | undefined;
+/** `Ocr.create` is typed `any`. `detect` passes its argument to sharp, so a buffer serves as well as a path. */
+interface OcrEngine {
+  detect(image: Buffer): Promise<{ text: string; box: Point[] }[]>;
+}
+
+type Point = [x: number, y: number];
+
+let engine: Promise<OcrEngine> | undefined;
 
 /** Recognises the text of a picture with PaddleOCR, the desktop counterpart of the phone's ML Kit. */
 export async function recognizeText(imageBytes: Uint8Array): Promise<RecognizedText> {
@@ -25,12 +32,11 @@ export async function recognizeText(imageBytes: Uint8Array): Promise<RecognizedT
   const { png, size, scale } = await decodeImage(imageBytes);
   // ONNX Runtime's worker threads busy-wait, which starves the bundler and the browser on a small machine.
   engine ??= Ocr.create({ onnxOptions: { intraOpNumThreads: 1 } });
-  // @ts-expect-error `detect` is typed for a path, and passes its argument to sharp, which also takes a buffer.
   const detections = await (await engine).detect(png);
   return {
     size,
     lines: detections.map(({ text }) => text),
-    boxes: detections.map(({ box = [] }) => getBoundingBox(box, scale)),
+    boxes: detections.map(({ box }) => getBoundingBox(box, scale)),
   };
 }
 
@@ -56,8 +62,8 @@ async function decodeImage(imageBytes: Uint8Array) {
   }
 }
 
-function getBoundingBox(corners: number[][], scale: number): PixelBox {
-  const xs = corners.map(([x = 0]) => Math.round(x * scale));
-  const ys = corners.map(([, y = 0]) => Math.round(y * scale));
+function getBoundingBox(corners: Point[], scale: number): PixelBox {
+  const xs = corners.map(([x]) => Math.round(x * scale));
+  const ys = corners.map(([, y]) => Math.round(y * scale));
   return [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
 }

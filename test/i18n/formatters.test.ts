@@ -24,3 +24,11 @@ test.each([
 ])('a date in %s reads "%s"', (language, expected) => {
   expect(createFormatters(language, 'MX').formatDate('2027-03-01', 'long')).toBe(expected);
 });
+
+test.each([
+  [null, ''],
+  [120_000, '1200'],
+  [161_050, '1610,50'],
+])('in an Argentine form field, %s centavos read "%s"', (amount, expected) => {
+  expect(createFormatters('es', 'AR').formatMoneyField(amount)).toBe(expected);
+});

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { COUNTRIES } from '../../src/domain/countries';
 import { EXPENSE_CATEGORIES } from '../../src/domain/expense';
-import { fromPesos, roundToCentavos, toPesos } from '../../src/domain/money';
+import { fromPesos, toPesos } from '../../src/domain/money';
 import { MS_PER_DAY, toKm } from '../../src/domain/units';
 import { startApp, type TestApp } from '../support/app';
+import { arbitraryAmount } from '../support/arbitraries';
 import { addExpense, completeOnboarding, planDay, START_DATE, startPlannedApp } from '../support/driver';
 import { parseCsv, sumColumn } from '../support/parse-csv';
 
@@ -90,20 +91,21 @@ describe('totals', () => {
     expect(await exportRows(app)).toMatchObject([{ Importe: '0.00', 'Monto sin descontar': '900.00' }]);
   });
 
-  const centavos = fc.integer({ min: 1, max: 1_000_000_000 }).map(roundToCentavos);
   const metres = fc.integer({ min: 100, max: 999_000 });
   const arbitraryDay = fc.record({
-    costs: fc.record({ fixedCost: centavos, withheldPercent: fc.integer({ min: 0, max: 60 }) }),
-    trips: fc.array(fc.record({ fare: centavos, metres, tip: centavos, isCancelled: fc.boolean() })),
+    costs: fc.record({ fixedCost: arbitraryAmount, withheldPercent: fc.integer({ min: 0, max: 60 }) }),
+    trips: fc.array(
+      fc.record({ fare: arbitraryAmount, metres, tip: arbitraryAmount, isCancelled: fc.boolean() }),
+    ),
     expenses: fc.array(
       fc.record({
         category: fc.constantFrom(...EXPENSE_CATEGORIES),
-        amount: centavos,
+        amount: arbitraryAmount,
         receiptUse: fc.constantFrom('chargeDay', 'recordOnly'),
       }),
     ),
     actuals: fc.record({
-      actualPayout: fc.option(centavos, { freq: 2 }),
+      actualPayout: fc.option(arbitraryAmount, { freq: 2 }),
       actualDistanceMetres: fc.option(metres, { freq: 2 }),
     }),
   });

@@ -14,6 +14,7 @@ export const history: Messages['history'] = {
     `Goal reached on ${reachedCount} of ${plannedCount} ${plannedCount === 1 ? 'day' : 'days'}`,
   chart: {
     loading: 'Loading the chart…',
+    failed: { title: "Couldn't show the chart", message: "Each day's figure is listed below." },
     description: (bestDate, bestNet) =>
       `Chart of net per day. The best was ${bestDate}, with ${bestNet}. The list of days has every figure.`,
   },

@@ -51,7 +51,7 @@ export const settings: Messages['settings'] = {
   export: {
     title: 'Export data as CSV',
     subtitle: 'All your trips and expenses, for Excel',
-    preparing: 'Preparing the file…',
+    preparing: 'Preparing…',
     noRecords: 'There are no trips or expenses to export yet.',
     failed: "Couldn't export. Check that your phone has free space and try again.",
   },

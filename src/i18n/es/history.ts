@@ -12,6 +12,7 @@ export const history = {
     `Meta cumplida en ${reachedCount} de ${plannedCount} ${plannedCount === 1 ? 'día' : 'días'}`,
   chart: {
     loading: 'Cargando la gráfica…',
+    failed: { title: 'No se pudo mostrar la gráfica', message: 'Abajo están las cifras de cada día.' },
     description: (bestDate: string, bestNet: string) =>
       `Gráfica de lo que te quedó libre cada día. El mejor fue el ${bestDate}, con ${bestNet}. La lista de días tiene todas las cifras.`,
   },

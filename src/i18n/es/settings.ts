@@ -49,7 +49,7 @@ export const settings = {
   export: {
     title: 'Exportar a CSV',
     subtitle: 'Todos tus viajes y gastos, para Excel',
-    preparing: 'Preparando el archivo…',
+    preparing: 'Preparando…',
     noRecords: 'Todavía no hay viajes ni gastos que exportar.',
     failed: 'No se pudo exportar. Revisa que tu teléfono tenga espacio e intenta de nuevo.',
   },

@@ -1,6 +1,8 @@
 import { Suspense, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import type { DailyNet } from '../../domain/period';
+import { ErrorState } from '../../ui/error-state';
 import { LoadingState } from '../../ui/loading-state';
 import { useColors } from '../../ui/use-colors';
 import { useChart } from '../shared/use-chart';
@@ -9,7 +11,22 @@ import { createChartOption } from './chart-option';
 
 const CHART_HEIGHT = 140;
 
-export function NetChart({ dailyNets, bestDay }: { dailyNets: DailyNet[]; bestDay: DailyNet }) {
+interface NetChartProps {
+  dailyNets: DailyNet[];
+  bestDay: DailyNet;
+}
+
+/** A chart that fails to load or draw leaves the rest of History usable. */
+export function NetChart(props: NetChartProps) {
+  const { chart } = useLocalization().messages.history;
+  return (
+    <ErrorBoundary fallback={<ErrorState {...chart.failed} />}>
+      <ChartFrame {...props} />
+    </ErrorBoundary>
+  );
+}
+
+function ChartFrame({ dailyNets, bestDay }: NetChartProps) {
   const Chart = useChart();
   const colors = useColors();
   const localization = useLocalization();

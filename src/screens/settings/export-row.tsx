@@ -1,5 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../ui/list-row';
 import { RoadProgress } from '../../ui/road-progress';
 import { showErrorToast } from '../../ui/toast';
@@ -11,7 +12,6 @@ export function ExportRow() {
   const { csvExport } = useServices();
   /** Null while no export is running. */
   const [completedFraction, setCompletedFraction] = useState<number | null>(null);
-  const isExporting = completedFraction !== null;
 
   async function exportRecords(): Promise<void> {
     setCompletedFraction(0);
@@ -25,15 +25,18 @@ export function ExportRow() {
     }
   }
 
-  return (
-    <>
-      <ListRow
-        icon={FileSpreadsheet}
-        title={labels.title}
-        subtitle={isExporting ? labels.preparing : labels.subtitle}
-        onPress={isExporting ? undefined : exportRecords}
-      />
-      {isExporting && <RoadProgress fraction={completedFraction} label={labels.preparing} />}
-    </>
+  const rowProps = { icon: FileSpreadsheet, title: labels.title };
+  if (completedFraction === null)
+    return <ListRow {...rowProps} subtitle={labels.subtitle} onPress={exportRecords} />;
+
+  const progress = (
+    <View style={styles.progress}>
+      <RoadProgress fraction={completedFraction} label={labels.preparing} />
+    </View>
   );
+  return <ListRow {...rowProps} subtitle={labels.preparing} trailing={progress} />;
 }
+
+const styles = StyleSheet.create({
+  progress: { width: 100 },
+});

@@ -1,3 +1,4 @@
+import type { LocalDate } from './local-date';
 import { type Centavos, roundToCentavos } from './money';
 import { METRES_PER_KM } from './units';
 import type { FuelType } from './vehicle';
@@ -9,6 +10,8 @@ export interface FuelPrice {
   /** Null for a manual price, and for the typical price of an area. */
   stationId: string | null;
   stationName: string | null;
+  /** The day on which the station reported the price, if the feed says. */
+  priceDate: LocalDate | null;
   /** Epoch ms. */
   fetchedAt: number;
 }

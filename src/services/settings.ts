@@ -10,6 +10,8 @@ import { getDeviceCountry, getDeviceLanguage } from './device-locale';
 
 type Dependencies = Pick<Ports, 'clock' | 'device'> & { store: Store };
 
+const MONEY_PREFERENCE_NAMES: (keyof Preferences)[] = ['thresholds', 'fixedCost'];
+
 export function createSettingsService({ store, clock, device }: Dependencies) {
   function getPreferences(): Preferences {
     const entries = store.preferences.listRecords().map(({ name, json }) => [name, JSON.parse(json)]);
@@ -43,14 +45,14 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
     }
     store.runTransaction(() => {
       writePreferences({ country });
-      if (previousCountry) resetMoneySettings();
+      if (previousCountry) discardMoneySettings();
     });
   }
 
-  function resetMoneySettings(): void {
-    const { thresholds, fixedCost } = DEFAULT_PREFERENCES;
-    writePreferences({ thresholds, fixedCost });
-    for (const { fuelType } of store.fuelPrices.listRecords()) store.fuelPrices.deleteRecord(fuelType);
+  /** Not an edit: a backup in the new country must keep its own amounts when it is merged. */
+  function discardMoneySettings(): void {
+    for (const name of MONEY_PREFERENCE_NAMES) store.preferences.discardRecord(name);
+    for (const { fuelType } of store.fuelPrices.listRecords()) store.fuelPrices.discardRecord(fuelType);
   }
 
   function isOnboarded(): boolean {
@@ -72,6 +74,7 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
       source: 'manual',
       stationId: null,
       stationName: null,
+      priceDate: null,
       fetchedAt: clock.getEpochMs(),
     });
   }

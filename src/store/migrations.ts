@@ -20,6 +20,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       source TEXT NOT NULL,
       stationId TEXT,
       stationName TEXT,
+      priceDate TEXT,
       fetchedAt INTEGER NOT NULL,
       changedAt INTEGER NOT NULL
     ) STRICT`,

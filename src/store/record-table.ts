@@ -53,7 +53,17 @@ export function createSettingsTable<Row extends SqlRecord<Row>>(
   definition: TableDefinition<Row>,
 ) {
   const { selectRows, ...table } = createRecordTable(connection, clock, definition);
-  return { ...table, listRecords: () => selectRows(`ORDER BY ${definition.keyColumn}`) };
+  const { name, keyColumn } = definition;
+  return {
+    ...table,
+    listRecords: () => selectRows(`ORDER BY ${keyColumn}`),
+    /** Deletes without a tombstone, so that the backup's version of the record survives a merge. */
+    discardRecord(key: string): void {
+      connection.runTransaction(() =>
+        connection.execute(`DELETE FROM ${name} WHERE ${keyColumn} = ?`, [key]),
+      );
+    },
+  };
 }
 
 export function createDatedTable<Row extends SqlRecord<Row> & { date: LocalDate }>(

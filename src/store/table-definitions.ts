@@ -42,7 +42,7 @@ export const VEHICLES_TABLE: TableDefinition<Vehicle> = {
 export const FUEL_PRICES_TABLE: TableDefinition<FuelPrice> = {
   name: 'fuelPrices',
   keyColumn: 'fuelType',
-  columns: ['fuelType', 'pricePerLitre', 'source', 'stationId', 'stationName', 'fetchedAt'],
+  columns: ['fuelType', 'pricePerLitre', 'source', 'stationId', 'stationName', 'priceDate', 'fetchedAt'],
   getUnit: getSettingsUnit,
 };
 

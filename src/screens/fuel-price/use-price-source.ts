@@ -14,7 +14,7 @@ export function usePriceSource(price: FuelPrice | null): { description: string; 
   const source =
     price.source === 'manual' ? fuel.manualSource : (price.stationName ?? fuel.list.typicalPrice);
   return {
-    description: joinDetails([source, formatDate(toLocalDate(price.fetchedAt), 'short')]),
+    description: joinDetails([source, formatDate(price.priceDate ?? toLocalDate(price.fetchedAt), 'short')]),
     badge: stations.isPriceStale(price) ? fuel.stale : undefined,
   };
 }

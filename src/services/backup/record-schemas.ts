@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { CountryField, EpochMsField, LanguageField } from '../../../contract/fields';
+import { CountryField, EpochMsField, LanguageField, LocalDateField } from '../../../contract/fields';
 import type { NumberRange } from '../../domain/countries';
 import { EXPENSE_CATEGORIES } from '../../domain/expense';
 import {
@@ -58,6 +58,7 @@ const createFuelPriceSchema = () =>
     source: "'public' | 'manual'",
     stationId: 'string | null',
     stationName: 'string | null',
+    priceDate: LocalDateField.or('null'),
     fetchedAt: EpochMsField,
   });
 

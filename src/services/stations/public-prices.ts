@@ -26,13 +26,15 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
   const typicalPriceOrigins =
     store.createDeviceValue<Partial<Record<FuelType, Position>>>('typicalPriceOrigins');
 
-  function chooseStation({ fuelType, fetchedAt }: StationSearch, { id, name, pricePerLitre }: Station): void {
+  function chooseStation({ fuelType, fetchedAt }: StationSearch, station: Station): void {
+    const { id, name, pricePerLitre, priceDate } = station;
     settings.saveFuelPrice({
       fuelType,
       pricePerLitre,
       source: 'public',
       stationId: id,
       stationName: name,
+      priceDate,
       fetchedAt,
     });
   }
@@ -45,6 +47,7 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
         source: 'public',
         stationId: null,
         stationName: null,
+        priceDate: null,
         fetchedAt,
       });
       typicalPriceOrigins.setValue({ ...typicalPriceOrigins.getValue(), [fuelType]: origin });
@@ -55,18 +58,24 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
     return settings.listFuelPrices().filter((price) => price.source === 'public');
   }
 
-  function findCurrentPrice({ fuelType, stationId }: FuelPrice, snapshot: FuelSnapshot): Centavos | null {
-    if (stationId !== null) return findStation(snapshot, fuelType, stationId)?.pricePerLitre ?? null;
+  function findCurrentPrice(
+    { fuelType, stationId }: FuelPrice,
+    snapshot: FuelSnapshot,
+  ): Pick<FuelPrice, 'pricePerLitre' | 'priceDate'> | null {
+    if (stationId !== null) return findStation(snapshot, fuelType, stationId);
     const origin = typicalPriceOrigins.getValue()?.[fuelType];
-    return origin ? findTypicalPrice(findNearestStations(snapshot, fuelType, origin)) : null;
+    const pricePerLitre = origin && findTypicalPrice(findNearestStations(snapshot, fuelType, origin));
+    return pricePerLitre ? { pricePerLitre, priceDate: null } : null;
   }
 
   /** A price that `snapshot` lacks keeps its value and date, and so turns stale. */
   function updatePublicPrices(snapshot: FuelSnapshot): void {
     const { fetchedAt } = snapshot;
     for (const price of listPublicPrices().filter((saved) => saved.fetchedAt < fetchedAt)) {
-      const pricePerLitre = findCurrentPrice(price, snapshot);
-      if (pricePerLitre !== null) settings.saveFuelPrice({ ...price, pricePerLitre, fetchedAt });
+      const currentPrice = findCurrentPrice(price, snapshot);
+      if (!currentPrice) continue;
+      const { pricePerLitre, priceDate } = currentPrice;
+      settings.saveFuelPrice({ ...price, pricePerLitre, priceDate, fetchedAt });
     }
   }
 

@@ -1,5 +1,6 @@
 import { describe, expect, vi } from 'vitest';
 import { BACKUP_LIMITS } from '../../../contract/backups';
+import { fromPesos } from '../../../src/domain/money';
 import {
   addTrip,
   dumpRecords,
@@ -139,6 +140,21 @@ describe('restore', () => {
 
     expect(dumpRecords(secondPhone).plans).toHaveLength(1);
     expect(getNetPesos(secondPhone)).toBe(3 * 76 - 50);
+  });
+
+  test("a country corrected on a new phone keeps the backup's money settings", async ({ server }) => {
+    const oldPhone = await startBackedUpApp(server, 1);
+    oldPhone.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+    await oldPhone.backup.syncBackup();
+    server.ports.clock.advanceTime(1000);
+    const newPhone = startApp(server.ports);
+    newPhone.settings.saveCountry('AR');
+    newPhone.settings.saveManualFuelPrice('regular', fromPesos(2000));
+    newPhone.settings.saveCountry('MX');
+    await signIn(newPhone, server);
+
+    expect(newPhone.settings.getPreferences().fixedCost).toBe(fromPesos(400));
+    expect(newPhone.settings.listFuelPrices()).toEqual(oldPhone.settings.listFuelPrices());
   });
 
   test('a backup of another country is refused, and both sides stay unchanged', async ({ server }) => {

@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { fromPesos } from '../../../src/domain/money';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../src/domain/units';
+import { CAPITAL_POSITIONS } from '../../stand-ins/fixed-locator';
 import { enterForeground, flushPromises, holdNextReply } from '../../support/account';
-import { restartApp, type TestApp } from '../../support/app';
+import { restartApp, startApp, type TestApp } from '../../support/app';
+import { createSnapshot } from '../../support/fuel';
 import { chooseStation, chooseTypicalPrice, publishPrices, startCachedApp } from './support';
 
 const findPrice = (app: TestApp) => app.settings.findFuelPrice('regular');
@@ -27,7 +29,37 @@ test("a chosen station's price carries the date of the server's fetch", async ()
     source: 'public',
     stationId: '2',
     stationName: 'Centro 2',
+    priceDate: null,
     fetchedAt: app.ports.fuelFeed.snapshot.fetchedAt,
+  });
+});
+
+describe('a chosen Argentine station', () => {
+  async function downloadPriceDated({ ports, stations }: TestApp, priceDate: string): Promise<void> {
+    ports.clock.advanceTime(MS_PER_DAY);
+    ports.fuelFeed.snapshot = await createSnapshot('AR', [{ priceDate }], ports.clock.getEpochMs());
+    await stations.refreshSnapshot();
+  }
+
+  async function startArgentineApp(): Promise<TestApp> {
+    const app = startApp();
+    app.settings.saveCountry('AR');
+    await downloadPriceDated(app, '2027-01-20');
+    const list = app.stations.findStationList('regular', CAPITAL_POSITIONS.AR);
+    app.stations.chooseStation(list, list.stations[0]);
+    return app;
+  }
+
+  test('keeps the date on which it reported its price', async () => {
+    expect(findPrice(await startArgentineApp()).priceDate).toBe('2027-01-20');
+  });
+
+  test('takes the date of its next report', async () => {
+    const app = await startArgentineApp();
+
+    await downloadPriceDated(app, '2027-03-02');
+
+    expect(findPrice(app).priceDate).toBe('2027-03-02');
   });
 });
 

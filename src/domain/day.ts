@@ -1,12 +1,12 @@
 import type { DayPlan } from './day-plan';
 import { type Expense, type ExpenseCategory, isExpenseCharged } from './expense';
-import { estimateFuelCost } from './fuel';
+import { estimateFuelCost, type FuelRate } from './fuel';
 import { type GoalProgress, getGoalProgress } from './goal';
 import type { LocalDate } from './local-date';
 import { type Centavos, subtractMoney, sumMoney, ZERO_CENTAVOS } from './money';
 import type { Session } from './session';
 import { deriveTotals, mapCostKinds, sumBy, type Totals } from './totals';
-import { getTripOutcome, type Trip } from './trip';
+import { getTripOutcome, type Trip, type TripOutcome } from './trip';
 import { MS_PER_MINUTE } from './units';
 
 export interface DayRecords {
@@ -18,7 +18,7 @@ export interface DayRecords {
   sessions: Session[];
 }
 
-export type FuelMethod = 'receipts' | 'actualDistance' | 'tripEstimates';
+type FuelMethod = 'receipts' | 'actualDistance' | 'tripEstimates';
 
 export interface Day extends DayRecords {
   totals: Totals;
@@ -32,7 +32,7 @@ export function summarizeDay(records: DayRecords, currentDate: LocalDate): Day {
   const outcomes = trips.map(getTripOutcome);
   const fares = sumMoney(outcomes.map((outcome) => outcome.paidFare));
   const tips = sumMoney(outcomes.map((outcome) => outcome.tip));
-  const fuel = calculateDayFuel(records, sumMoney(outcomes.map((outcome) => outcome.fuelCost)));
+  const fuel = calculateDayFuel(records, outcomes);
   const capturedMs = sumBy(sessions, (session) => session.capturedMs);
   const tripMs = sumBy(outcomes, (outcome) => outcome.durationMin) * MS_PER_MINUTE;
   const actualPayout = plan?.actualPayout ?? null;
@@ -57,14 +57,33 @@ export function summarizeDay(records: DayRecords, currentDate: LocalDate): Day {
 
 function calculateDayFuel(
   { plan, expenses }: DayRecords,
-  tripEstimates: Centavos,
+  outcomes: readonly TripOutcome[],
 ): { method: FuelMethod; cost: Centavos } {
   const receipts = sumChargedExpenses(expenses, 'fuel');
   if (receipts > 0) return { method: 'receipts', cost: receipts };
   if (plan && plan.actualDistanceMetres !== null) {
-    return { method: 'actualDistance', cost: estimateFuelCost(plan.actualDistanceMetres, plan) };
+    return {
+      method: 'actualDistance',
+      cost: estimateDistanceFuel(plan.actualDistanceMetres, plan, outcomes),
+    };
   }
-  return { method: 'tripEstimates', cost: tripEstimates };
+  return { method: 'tripEstimates', cost: sumMoney(outcomes.map((outcome) => outcome.fuelCost)) };
+}
+
+/** Trips from before a change of vehicle or price keep their cost. `fuelRate` prices the remaining distance. */
+function estimateDistanceFuel(
+  dayMetres: number,
+  fuelRate: FuelRate,
+  outcomes: readonly TripOutcome[],
+): Centavos {
+  const otherRateTrips = outcomes.filter(
+    ({ distanceMetres, fuelCost }) => fuelCost !== estimateFuelCost(distanceMetres, fuelRate),
+  );
+  const remainingMetres = Math.max(0, dayMetres - sumBy(otherRateTrips, (trip) => trip.distanceMetres));
+  return sumMoney([
+    ...otherRateTrips.map((trip) => trip.fuelCost),
+    estimateFuelCost(remainingMetres, fuelRate),
+  ]);
 }
 
 /** A past day that was planned but never driven is not a working day. */

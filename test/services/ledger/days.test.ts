@@ -30,6 +30,17 @@ describe("a day's fuel", () => {
     expect(app.days.getCurrentDay()).toMatchObject({ fuelMethod: 'actualDistance', totals: { net: 6000 } });
   });
 
+  test('keeps the cost of trips in the previous vehicle when the real distance is typed', async () => {
+    const app = await startCapturingApp();
+    takeOffer(app, { pickupKm: 0, tripKm: 100 });
+    app.settings.saveVehicle({ type: 'motorcycle', kmPerLitre: 48, fuelType: 'regular' });
+    app.plans.savePlan({ ...app.days.getCurrentDay().plan, vehicleType: 'motorcycle' });
+
+    app.session.closeDay(START_DATE, { actualPayout: null, actualDistanceMetres: 130_000 });
+
+    expect(app.days.getCurrentDay().totals.costs.fuel).toBe(fromPesos(100 * 2 + 30 * 0.5));
+  });
+
   test('is its charged receipts before anything else', async () => {
     const app = await startCapturingApp();
     takeOffer(app);

@@ -51,7 +51,9 @@ export function createEntitlementService(dependencies: Dependencies) {
     // A slow check must not undo a cancellation or a payment that was answered before it.
     const isLatest = sequence > lastSavedSequence;
     if (!result.ok) {
-      if (isLatest && result.error !== 'sessionEnded') saveFailedCheck();
+      // An outage of the payment provider casts no doubt on the status that the server last reported.
+      const isFailedCheck = result.error !== 'sessionEnded' && result.error !== 'paymentsUnavailable';
+      if (isLatest && isFailedCheck) saveFailedCheck();
       return result;
     }
     if (isLatest) {
@@ -67,7 +69,13 @@ export function createEntitlementService(dependencies: Dependencies) {
     const isPaymentExpected =
       isAwaitingCheckout || paymentState === 'checkoutOpen' || paymentState === 'paymentInProcess';
     isAwaitingCheckout = false;
-    return updateStatus(isPaymentExpected ? billing.confirmPayment : billing.getStatus);
+    return isPaymentExpected ? confirmPayment() : updateStatus(billing.getStatus);
+  }
+
+  /** While the provider is down, the server's own record may already hold the payment. */
+  async function confirmPayment(): AccountResult<Entitlement> {
+    const result = await updateStatus(billing.confirmPayment);
+    return !result.ok && result.error === 'paymentsUnavailable' ? updateStatus(billing.getStatus) : result;
   }
 
   async function fetchMonthlyPrice(): ServerResult<Centavos> {

@@ -1,4 +1,5 @@
 import { describe, expect, vi } from 'vitest';
+import { fail } from '../../../src/domain/result';
 import { MS_PER_DAY } from '../../../src/domain/units';
 import { LOCAL_CHECKOUT_URL } from '../../stand-ins/local-server/local-billing';
 import {
@@ -105,6 +106,14 @@ describe('payment', () => {
     expect(getState(restartedApp)).toBe('active');
   });
 
+  test('a payment that the server has recorded is found while the provider is down', async ({ server }) => {
+    const app = await signInAfterTrial(server);
+    server.ports.billing.confirmPayment = async () => fail('paymentsUnavailable');
+    await paySubscription(app, server);
+
+    expect(getState(app)).toBe('active');
+  });
+
   test('the subscription follows the account to a new phone', async ({ server }) => {
     await startSubscribedApp(server);
 
@@ -172,6 +181,14 @@ describe('grace', () => {
     server.ports.clock.advanceTime(4 * MS_PER_DAY);
     server.setOffline(false);
     await enterForeground(app);
+
+    expect(getState(app)).toBe('active');
+  });
+
+  test('a cancellation that fails at the provider does not start it', async ({ server }) => {
+    const app = await startSubscribedApp(server);
+    server.ports.billing.cancelRenewal = async () => fail('paymentsUnavailable');
+    await app.entitlement.cancelRenewal();
 
     expect(getState(app)).toBe('active');
   });

@@ -1,4 +1,5 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
+import { MS_PER_MINUTE } from '../../../src/domain/units';
 import {
   DRIVER_EMAIL,
   enterForeground,
@@ -94,6 +95,13 @@ describe('offline', () => {
 
     expect(server.findAccount()).toBeUndefined();
     expect(listLeftovers(app)).toEqual([]);
+  });
+
+  test('the account is deleted when the connection returns with the app open', async ({ server }) => {
+    await deleteOffline(server);
+    await vi.advanceTimersByTimeAsync(MS_PER_MINUTE);
+
+    expect(server.findAccount()).toBeUndefined();
   });
 
   test('an account that is already gone ends the retries', async ({ server }) => {

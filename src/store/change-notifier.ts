@@ -1,6 +1,6 @@
 /** Announces that stored or in-memory state changed. Listeners read what they need again. */
 export interface ChangeNotifier {
-  /** Returns the function that unsubscribes. */
+  /** `listener` must not throw. Returns the function that unsubscribes. */
   subscribe(listener: () => void): () => void;
   /** Increases with every change. */
   getVersion(): number;

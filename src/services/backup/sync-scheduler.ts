@@ -17,11 +17,21 @@ export function startSyncScheduler({ store, account, backup, sessionLog }: Depen
   let scheduledDelayMs: number | null = null;
   let wasCapturing = false;
 
+  // Runs in a change listener, where an error would reach the caller of a write that has committed.
+  function needsSync(): boolean {
+    try {
+      return backup.hasChanges();
+    } catch {
+      // The sync repeats the query and reports its failure.
+      return true;
+    }
+  }
+
   function findDelayMs(): number | null {
     const { isSyncing, lastFailure, failureCount } = backup.getSyncState();
     // During capture each offer and each tick is a change, and none may wait for the backup.
     if (sessionLog.isCapturing() || account.getUserId() === null || isSyncing) return null;
-    if (!lastFailure) return backup.hasChanges() ? EDIT_DELAY_MS : null;
+    if (!lastFailure) return needsSync() ? EDIT_DELAY_MS : null;
     if (isBackupRefusal(lastFailure)) return null;
     return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
   }

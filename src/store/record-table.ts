@@ -35,6 +35,14 @@ function createRecordTable<Row extends SqlRecord<Row>>(
     });
   }
 
+  /** For a change that the app makes by itself. Its stamp loses to the driver's edit on another phone. */
+  function saveAutomaticChange(row: Row): void {
+    connection.runTransaction(() => {
+      writeRow(row, getChangedAt(String(row[keyColumn])) + 1);
+      markUnitChanged(getUnit(row));
+    });
+  }
+
   function deleteRecord(key: string): void {
     const row = findRecord(key);
     if (!row) return;
@@ -44,7 +52,7 @@ function createRecordTable<Row extends SqlRecord<Row>>(
     });
   }
 
-  return { selectRows, findRecord, saveRecord, deleteRecord };
+  return { selectRows, findRecord, saveRecord, saveAutomaticChange, deleteRecord };
 }
 
 export function createSettingsTable<Row extends SqlRecord<Row>>(

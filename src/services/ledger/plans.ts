@@ -58,7 +58,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
     const storedPlan = store.plans.findRecord(date);
     const plan = getEffectivePlan(date);
     if (plan.kmPerLitre !== storedPlan?.kmPerLitre || plan.pricePerLitre !== storedPlan.pricePerLitre) {
-      store.plans.saveRecord(plan);
+      store.plans.saveAutomaticChange(plan);
     }
   }
 

@@ -75,7 +75,7 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
       const currentPrice = findCurrentPrice(price, snapshot);
       if (!currentPrice) continue;
       const { pricePerLitre, priceDate } = currentPrice;
-      settings.saveFuelPrice({ ...price, pricePerLitre, priceDate, fetchedAt });
+      store.fuelPrices.saveAutomaticChange({ ...price, pricePerLitre, priceDate, fetchedAt });
     }
   }
 

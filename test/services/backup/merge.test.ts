@@ -18,6 +18,7 @@ import {
 import { test } from '../../support/account-test';
 import type { TestApp } from '../../support/app';
 import { addExpense, planDay, START_DATE, startPlannedApp } from '../../support/driver';
+import { chooseStation, publishPrices } from '../stations/support';
 
 async function startTwoPhones(server: SharedServer) {
   const first = await startBackedUpApp(server, 1);
@@ -76,6 +77,37 @@ test('a push between the pull and the push of another phone is kept', async ({ s
   await releaseReply();
 
   expect((await startRestoredApp(server)).days.getCurrentDay().totals.costs.toll).toBe(fromPesos(30));
+});
+
+test("a station's refresh does not overwrite a price typed on the other phone", async ({ server }) => {
+  const { first, second } = await startTwoPhones(server);
+  await publishPrices(first, 23);
+  await first.stations.refreshSnapshot();
+  chooseStation(first, '1');
+  await syncInTurn(first, second);
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  second.settings.saveManualFuelPrice('regular', fromPesos(25.5));
+  server.ports.clock.advanceTime(MS_PER_DAY);
+  await publishPrices(first, 23.1);
+  await first.stations.refreshSnapshot();
+  await syncInTurn(first, second);
+
+  expect(second.settings.findFuelPrice('regular').pricePerLitre).toBe(fromPesos(25.5));
+});
+
+test('a trip at a new fuel price does not reopen a day closed on the other phone', async ({ server }) => {
+  const { first, second } = await startTwoPhones(server);
+  planDay(first);
+  await syncInTurn(first, second);
+  const actuals = { actualPayout: fromPesos(900), actualDistanceMetres: null };
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  second.session.closeDay(second.days.getCurrentDate(), actuals);
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  first.settings.saveManualFuelPrice('regular', fromPesos(25));
+  addTrip(first);
+  await syncInTurn(first, second);
+
+  expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
 });
 
 const stepArbitrary = fc.record({

@@ -36,7 +36,7 @@ const SellerEnvironment = type({
 });
 
 /** A Mercado Pago account, which collects in one country. */
-export interface SellerSettings {
+interface SellerSettings {
   country: CountryCode;
   price: Centavos;
   accessToken: string;

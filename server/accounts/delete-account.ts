@@ -6,7 +6,7 @@ export function deleteAccount(
   accountId: string,
 ): Promise<void> {
   return locks.runExclusively(accountId, async () => {
-    await cancellations.cancelOrDefer(accountId);
+    await cancellations.cancelBeforeDeletion(accountId);
     await database.query('DELETE FROM accounts WHERE id = $1', [accountId]);
   });
 }

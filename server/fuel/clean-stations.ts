@@ -5,11 +5,14 @@ import type { FuelType } from '../../src/domain/vehicle';
 import type { FeedPrice, FeedStation } from './feed-station';
 
 /** Multiples of the national median, so that the rule survives inflation. */
-const SANE_PRICE_RATIOS: NumberRange = { min: 0.6, max: 1.6 };
+const PLAUSIBLE_PRICE_RATIOS: NumberRange = { min: 0.6, max: 1.6 };
 
 const isWithin = (value: number, { min, max }: NumberRange) => value >= min && value <= max;
 
-export function dropMisplacedStations(stations: readonly FeedStation[], country: CountryCode): FeedStation[] {
+export function dropOutOfBoundsStations(
+  stations: readonly FeedStation[],
+  country: CountryCode,
+): FeedStation[] {
   const { latitude, longitude } = COUNTRIES[country].fuelFeed;
   return stations.filter(
     ({ position }) => isWithin(position.latitude, latitude) && isWithin(position.longitude, longitude),
@@ -17,13 +20,13 @@ export function dropMisplacedStations(stations: readonly FeedStation[], country:
 }
 
 /** Leaves each station at most one price for each fuel, and drops the stations left with none. */
-export function keepSanePrices(stations: readonly FeedStation[], country: CountryCode): FeedStation[] {
-  const saneRanges = COUNTRIES[country].fuelTypes.map((fuelType) => ({
+export function keepPlausiblePrices(stations: readonly FeedStation[], country: CountryCode): FeedStation[] {
+  const plausibleRanges = COUNTRIES[country].fuelTypes.map((fuelType) => ({
     fuelType,
-    range: getSaneRange(stations, fuelType, country),
+    range: getPlausibleRange(stations, fuelType, country),
   }));
   return stations.flatMap((station) => {
-    const prices = saneRanges.flatMap(
+    const prices = plausibleRanges.flatMap(
       ({ fuelType, range }) => findHighestPrice(station, fuelType, range) ?? [],
     );
     return prices.length > 0 ? { ...station, prices } : [];
@@ -35,7 +38,7 @@ function listPrices(station: FeedStation, fuelType: FuelType): FeedPrice[] {
 }
 
 /** In centavos. The limits of a typed price also apply, which catches a feed that changes its unit. */
-function getSaneRange(
+function getPlausibleRange(
   stations: readonly FeedStation[],
   fuelType: FuelType,
   country: CountryCode,
@@ -43,8 +46,8 @@ function getSaneRange(
   const prices = stations.flatMap((station) => listPrices(station, fuelType));
   const median = findMedian(prices.map((price) => price.pricePerLitre)) ?? 0;
   return {
-    min: Math.max(median * SANE_PRICE_RATIOS.min, fromPesos(1)),
-    max: Math.min(median * SANE_PRICE_RATIOS.max, fromPesos(COUNTRIES[country].maxFuelPricePesos)),
+    min: Math.max(median * PLAUSIBLE_PRICE_RATIOS.min, fromPesos(1)),
+    max: Math.min(median * PLAUSIBLE_PRICE_RATIOS.max, fromPesos(COUNTRIES[country].maxFuelPricePesos)),
   };
 }
 

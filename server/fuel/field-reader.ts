@@ -50,7 +50,7 @@ export function createEnumFormat<const Value extends string>(values: readonly Va
   };
 }
 
-interface FieldTally {
+interface FieldCounts {
   readCount: number;
   malformedCount: number;
   firstFailure?: string;
@@ -58,24 +58,24 @@ interface FieldTally {
 
 /** A stray malformed value costs only its record. Many in one field mean that the feed's format has changed. */
 export class FieldReader {
-  private readonly talliesByField = new Map<string, FieldTally>();
+  private readonly countsByField = new Map<string, FieldCounts>();
 
   /** Null if `text` is malformed. */
   readField<Value>(field: string, text: string, format: FieldFormat<Value>, line: number): Value | null {
-    const tally = this.talliesByField.get(field) ?? { readCount: 0, malformedCount: 0 };
-    this.talliesByField.set(field, tally);
-    tally.readCount += 1;
+    const counts = this.countsByField.get(field) ?? { readCount: 0, malformedCount: 0 };
+    this.countsByField.set(field, counts);
+    counts.readCount += 1;
     const value = format.parse(text.trim());
     if (value !== undefined) return value;
 
-    tally.malformedCount += 1;
+    counts.malformedCount += 1;
     const quotedText = JSON.stringify(text.slice(0, MAX_QUOTED_LENGTH));
-    tally.firstFailure ??= `line ${line} has ${quotedText}, expected ${format.description}`;
+    counts.firstFailure ??= `line ${line} has ${quotedText}, expected ${format.description}`;
     return null;
   }
 
   checkMalformedCounts(): void {
-    for (const [field, { readCount, malformedCount, firstFailure }] of this.talliesByField) {
+    for (const [field, { readCount, malformedCount, firstFailure }] of this.countsByField) {
       if (malformedCount > readCount * MAX_MALFORMED_FRACTION) {
         throw new Error(
           `${malformedCount} of ${readCount} values of ${field} are malformed: ${firstFailure}`,

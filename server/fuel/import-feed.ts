@@ -6,7 +6,7 @@ import {
 } from '../../src/domain/stations/snapshot';
 import type { FuelType } from '../../src/domain/vehicle';
 import { readArgentineFeed } from './argentina';
-import { dropMisplacedStations, keepSanePrices } from './clean-stations';
+import { dropOutOfBoundsStations, keepPlausiblePrices } from './clean-stations';
 import { type FeedFile, FeedRefusedError } from './feed-file';
 import type { FeedStation } from './feed-station';
 import { readMexicanFeed } from './mexico';
@@ -26,8 +26,8 @@ export async function importFeed(feed: Feed, nowMs: number): Promise<ImportedFee
   const { country, files } = feed;
   const listed =
     country === 'MX' ? await readMexicanFeed(...files) : await readArgentineFeed(...files, nowMs);
-  const located = dropMisplacedStations(listed, country);
-  const priced = keepSanePrices(located, country);
+  const located = dropOutOfBoundsStations(listed, country);
+  const priced = keepPlausiblePrices(located, country);
 
   if (listed.length === 0) throw new FeedRefusedError(files, 'the feed lists no station with a price');
   if (located.length < listed.length / 2) {

@@ -18,12 +18,12 @@ const UPPER_CASE_WORD_PATTERN = /^(x{0,3}(ix|iv|v?i{0,3})|(?!(km|bv|bvd|blvd|dr|
 
 /** "SERVICIO DEL NORTE, S.A. DE C.V." becomes "Servicio del Norte". */
 export function formatCompanyName(legalName: string): string {
-  return formatProperName(tidyText(legalName).replace(LEGAL_SUFFIX_PATTERN, ''));
+  return formatProperName(normalizeText(legalName).replace(LEGAL_SUFFIX_PATTERN, ''));
 }
 
 /** Title case, without stray punctuation at the end. */
 export function formatProperName(text: string): string {
-  return tidyText(text)
+  return normalizeText(text)
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[ ,|-]+$/, '')
     .toLowerCase()
@@ -31,7 +31,7 @@ export function formatProperName(text: string): string {
     .replace(/ de (La|Las|Los) /g, (particles) => particles.toLowerCase());
 }
 
-function tidyText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize()
     .replace(/[\s\p{C}"]+/gu, ' ')

@@ -1,6 +1,6 @@
 import sax from 'sax';
 
-export interface XmlElement {
+interface XmlElement {
   name: string;
   attributes: Record<string, string>;
   text: string;

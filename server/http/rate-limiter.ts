@@ -5,7 +5,7 @@ import { type Database, rethrowDatabaseError } from '../database/database';
 import type { KeyedHash } from '../keyed-hash';
 import { ApiError } from './api-error';
 
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesPerAddress: { maxCount: 5, windowSeconds: 900 },
   dailyCodesPerAddress: { maxCount: 15, windowSeconds: 86_400 },
   // Mobile carriers put many drivers behind one IPv4 address.

@@ -25,15 +25,20 @@ export class Cancellations {
     const providerId = subscription.providerId ?? (await provider.findCheckout(subscription))?.providerId;
     if (providerId) await provider.cancelMandate(providerId);
     const now = new Date();
-    await this.store.update({ ...subscription, mandate: 'cancelled', changedAt: now, nextCheckAt: now });
+    await this.store.updateSubscription({
+      ...subscription,
+      mandate: 'cancelled',
+      changedAt: now,
+      nextCheckAt: now,
+    });
   }
 
   /**
    * For an account about to be deleted, whose lock the caller holds. When the provider fails, a record with no
-   * link to the account lets `retryDeferred` stop the charges later.
+   * link to the account lets `retryDueCancellations` stop the charges later.
    */
-  async cancelOrDefer(accountId: string): Promise<void> {
-    const subscription = await this.store.findOpen(accountId);
+  async cancelBeforeDeletion(accountId: string): Promise<void> {
+    const subscription = await this.store.findOpenSubscription(accountId);
     if (!subscription) return;
     try {
       await this.cancelSubscription(subscription);
@@ -50,7 +55,7 @@ export class Cancellations {
   }
 
   /** Retries up to `maxCount` deferred cancellations that are due, and returns how many it tried. */
-  async retryDeferred(maxCount: number): Promise<number> {
+  async retryDueCancellations(maxCount: number): Promise<number> {
     const claimed = await this.database.query<PendingCancellation>(
       `UPDATE pending_cancellations SET next_attempt_at = $2
        WHERE provider_id = ANY(ARRAY(

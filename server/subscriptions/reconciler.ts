@@ -35,13 +35,13 @@ export class Reconciler {
    * The caller holds the account's lock, so that an older read never overwrites a newer one.
    * Deletes the row and returns null when the provider never created the subscription.
    */
-  async reconcile(subscription: Subscription): Promise<(Subscription & Checkout) | null> {
+  async reconcileSubscription(subscription: Subscription): Promise<(Subscription & Checkout) | null> {
     const { provider } = getPlan(this.plans, subscription.country);
     const { providerId, checkoutUrl } = subscription;
     const checkout =
       providerId && checkoutUrl ? { providerId, checkoutUrl } : await provider.findCheckout(subscription);
     if (!checkout) {
-      await this.store.delete(subscription.id);
+      await this.store.deleteSubscription(subscription.id);
       return null;
     }
 
@@ -68,14 +68,14 @@ export class Reconciler {
       changedAt,
       nextCheckAt,
     };
-    await this.store.update(reconciled);
+    await this.store.updateSubscription(reconciled);
     return reconciled;
   }
 
-  lockAndReconcile(key: SubscriptionKey): Promise<void> {
+  reconcileUnderLock(key: SubscriptionKey): Promise<void> {
     return this.locks.runExclusively(key.accountId, async () => {
       const subscription = await this.store.findByKey(key);
-      if (subscription) await this.reconcile(subscription);
+      if (subscription) await this.reconcileSubscription(subscription);
     });
   }
 
@@ -83,7 +83,7 @@ export class Reconciler {
   async runClaimedChecks(keys: readonly SubscriptionKey[]): Promise<void> {
     await Promise.all(
       keys.map((key) =>
-        this.lockAndReconcile(key).catch((error) => {
+        this.reconcileUnderLock(key).catch((error) => {
           this.logger.warn({ err: error, subscriptionId: key.id }, 'subscription check failed');
         }),
       ),

@@ -39,23 +39,25 @@ export class SubscriptionService {
   startCheckout(accountId: string, country: CountryCode, payerEmail: string): Promise<string> {
     const terms = { accountId, country, payerEmail, price: getPlan(this.plans, country).price };
     return this.locks.runExclusively(accountId, async () => {
-      const subscription = (await this.reuseOrCancelOpen(terms)) ?? (await this.createSubscription(terms));
+      const subscription =
+        (await this.reuseOrCancelCheckout(terms)) ?? (await this.createSubscription(terms));
       const opened = { ...subscription, changedAt: new Date() };
-      await this.store.update({ ...opened, nextCheckAt: getNextCheckAt(opened, Date.now()) });
+      await this.store.updateSubscription({ ...opened, nextCheckAt: getNextCheckAt(opened, Date.now()) });
       return subscription.checkoutUrl;
     });
   }
 
   confirmPurchase(accountId: string): Promise<SubscriptionStatus> {
     return this.updateSubscriptions(accountId, async (subscription) => {
-      if (subscription.mandate !== 'cancelled') await this.reconciler.reconcile(subscription);
+      if (subscription.mandate !== 'cancelled') await this.reconciler.reconcileSubscription(subscription);
     });
   }
 
   restorePurchases(accountId: string): Promise<SubscriptionStatus> {
     return this.updateSubscriptions(accountId, async (subscription) => {
       const { mandate, charges } = subscription;
-      if (mandate !== 'cancelled' || charges.length > 0) await this.reconciler.reconcile(subscription);
+      if (mandate !== 'cancelled' || charges.length > 0)
+        await this.reconciler.reconcileSubscription(subscription);
     });
   }
 
@@ -68,7 +70,7 @@ export class SubscriptionService {
   async handleWebhook(country: CountryCode, request: WebhookRequest): Promise<void> {
     const providerId = await getPlan(this.plans, country).provider.resolveWebhook(request);
     const key = providerId && (await this.store.findKeyByProviderId(providerId));
-    if (key) await this.reconciler.lockAndReconcile(key);
+    if (key) await this.reconciler.reconcileUnderLock(key);
   }
 
   private async runDueChecks(subscriptions: readonly { id: string }[]): Promise<void> {
@@ -89,9 +91,9 @@ export class SubscriptionService {
   }
 
   /** Returns the unpaid checkout if it has these terms. Otherwise leaves the account with nothing open. */
-  private async reuseOrCancelOpen(terms: NewSubscription): Promise<(Subscription & Checkout) | null> {
-    const stored = await this.store.findOpen(terms.accountId);
-    const open = stored && (await this.reconciler.reconcile(stored));
+  private async reuseOrCancelCheckout(terms: NewSubscription): Promise<(Subscription & Checkout) | null> {
+    const stored = await this.store.findOpenSubscription(terms.accountId);
+    const open = stored && (await this.reconciler.reconcileSubscription(stored));
     if (!open || open.mandate === 'cancelled') return null;
 
     const { state } = deriveStatus([open], Date.now());
@@ -105,7 +107,7 @@ export class SubscriptionService {
 
   private async createSubscription(terms: NewSubscription): Promise<Subscription & Checkout> {
     // The row is committed first, so that a checkout whose reply is lost can be found again.
-    const subscription = await this.store.insert(terms);
+    const subscription = await this.store.insertSubscription(terms);
     const checkout = await getPlan(this.plans, terms.country).provider.createCheckout(subscription);
     return { ...subscription, ...checkout };
   }

@@ -38,7 +38,7 @@ export class SubscriptionStore {
     return rows.filter((row) => row.id !== null);
   }
 
-  async findOpen(accountId: string): Promise<Subscription | undefined> {
+  async findOpenSubscription(accountId: string): Promise<Subscription | undefined> {
     return (await this.listByAccount(accountId)).find(({ mandate }) => mandate !== 'cancelled');
   }
 
@@ -54,7 +54,12 @@ export class SubscriptionStore {
     return key;
   }
 
-  async insert({ accountId, country, payerEmail, price }: NewSubscription): Promise<Subscription> {
+  async insertSubscription({
+    accountId,
+    country,
+    payerEmail,
+    price,
+  }: NewSubscription): Promise<Subscription> {
     const [subscription] = await this.database.query<Subscription>(
       `INSERT INTO subscriptions (
          account_id, country, payer_email, price_centavos, charge_summary, changed_at, next_check_at
@@ -67,7 +72,7 @@ export class SubscriptionStore {
     return subscription;
   }
 
-  async update(subscription: Subscription): Promise<void> {
+  async updateSubscription(subscription: Subscription): Promise<void> {
     const { id, providerId, checkoutUrl, mandate, charges, chargeSummary, changedAt, nextCheckAt } =
       subscription;
     await this.database.query(
@@ -79,7 +84,7 @@ export class SubscriptionStore {
     );
   }
 
-  async delete(id: string): Promise<void> {
+  async deleteSubscription(id: string): Promise<void> {
     await this.database.query('DELETE FROM subscriptions WHERE id = $1', [id]);
   }
 

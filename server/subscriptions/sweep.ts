@@ -18,7 +18,7 @@ export function createSweepJob(
     intervalMs: MS_PER_MINUTE,
     async run(signal) {
       while (!signal.aborted) {
-        const cancellationCount = await cancellations.retryDeferred(BATCH_SIZE);
+        const cancellationCount = await cancellations.retryDueCancellations(BATCH_SIZE);
         const checks = await store.claimDueChecks(BATCH_SIZE);
         await reconciler.runClaimedChecks(checks);
         if (cancellationCount + checks.length === 0) return;

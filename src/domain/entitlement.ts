@@ -3,7 +3,7 @@ import { isCoveredByTrial, TRIAL_DAY_COUNT } from './trial';
 import { MS_PER_DAY } from './units';
 
 const GRACE_MS = 3 * MS_PER_DAY;
-/** One failed check in a tunnel deserves no warning; a whole day of them does. */
+/** The remaining grace at which the warning appears, so that a brief loss of signal shows none. */
 const GRACE_WARNING_MS = 2 * MS_PER_DAY;
 
 /** `none` precedes the first trial day. Only `expired` keeps a session from starting. */

@@ -36,16 +36,12 @@ export function sumOfferLegs(offer: Offer): OfferTotals {
   };
 }
 
-export function calculateWithheld(fare: Centavos, withheldPercent: number): Centavos {
-  return roundToCentavos((fare * withheldPercent) / 100);
-}
-
 export function calculateOffer(
   totals: OfferTotals,
   fuelRate: FuelRate,
   withheldPercent: number,
 ): OfferBreakdown {
-  const withheld = calculateWithheld(totals.fare, withheldPercent);
+  const withheld = roundToCentavos((totals.fare * withheldPercent) / 100);
   const fuelCost = estimateFuelCost(totals.distanceMetres, fuelRate);
   const net = subtractMoney(totals.fare, withheld, fuelCost);
   return {

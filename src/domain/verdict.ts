@@ -19,8 +19,8 @@ export const DEFAULT_THRESHOLDS: Thresholds = {
   minNet: ZERO_CENTAVOS,
 };
 
-export type RedReason = 'losesMoney' | 'belowHourlyRate' | 'belowMinPerKm' | 'belowMinNet';
-export type GreenReason = 'meetsHourlyRate' | 'goalAlreadyReached';
+type RedReason = 'losesMoney' | 'belowHourlyRate' | 'belowMinPerKm' | 'belowMinNet';
+type GreenReason = 'meetsHourlyRate' | 'goalAlreadyReached';
 
 export interface Judgement {
   offer: OfferBreakdown;

@@ -1,5 +1,5 @@
 import type { CountryCode, Language } from '../domain/countries';
-import type { FuelPrice, FuelRate } from '../domain/fuel';
+import type { FuelRate } from '../domain/fuel';
 import type { Centavos } from '../domain/money';
 import { DEFAULT_PREFERENCES, type Preferences } from '../domain/preferences';
 import type { FuelType, Vehicle, VehicleType } from '../domain/vehicle';
@@ -97,9 +97,7 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
     listVehicles: store.vehicles.listRecords,
     findVehicle: (vehicleType: VehicleType) => store.vehicles.findRecord(vehicleType),
     saveVehicle,
-    listFuelPrices: store.fuelPrices.listRecords,
     findFuelPrice: (fuelType: FuelType) => store.fuelPrices.findRecord(fuelType),
-    saveFuelPrice: (price: FuelPrice) => store.fuelPrices.saveRecord(price),
     saveManualFuelPrice,
     findFuelRate,
   };

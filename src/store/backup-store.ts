@@ -1,3 +1,4 @@
+import { SETTINGS_UNIT_KEY } from '../../contract/backups';
 import type { DayPlan } from '../domain/day-plan';
 import type { Expense } from '../domain/expense';
 import type { FuelPrice } from '../domain/fuel';
@@ -14,7 +15,6 @@ import {
   PREFERENCES_TABLE,
   type PreferenceRow,
   SESSIONS_TABLE,
-  SETTINGS_UNIT,
   TRIPS_TABLE,
   VEHICLES_TABLE,
 } from './table-definitions';
@@ -58,7 +58,7 @@ export function createBackupStore(connection: Connection) {
   };
 
   function readUnit(unit: string): UnitContent {
-    const tableNames = unit === SETTINGS_UNIT ? SETTINGS_TABLE_NAMES : DAY_TABLE_NAMES;
+    const tableNames = unit === SETTINGS_UNIT_KEY ? SETTINGS_TABLE_NAMES : DAY_TABLE_NAMES;
     const records = Object.fromEntries(tableNames.map((name) => [name, tables[name].listRows(unit)]));
     const tombstones = connection.execute<Tombstone>(
       'SELECT tableName, recordKey, changedAt FROM tombstones WHERE unit = ?',
@@ -85,7 +85,7 @@ export function createBackupStore(connection: Connection) {
   function listUnits(): string[] {
     const selects = [
       'SELECT unit FROM tombstones',
-      ...SETTINGS_TABLE_NAMES.map((name) => `SELECT '${SETTINGS_UNIT}' FROM ${name}`),
+      ...SETTINGS_TABLE_NAMES.map((name) => `SELECT '${SETTINGS_UNIT_KEY}' FROM ${name}`),
       ...DAY_TABLE_NAMES.map((name) => `SELECT date FROM ${name}`),
     ];
     return connection.execute<{ unit: string }>(selects.join(' UNION ')).map((row) => row.unit);

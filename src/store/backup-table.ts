@@ -1,6 +1,7 @@
+import { SETTINGS_UNIT_KEY } from '../../contract/backups';
 import type { Connection } from './connection';
 import { createStampedTable, type SqlRecord } from './stamped-table';
-import { SETTINGS_UNIT, type TableDefinition } from './table-definitions';
+import type { TableDefinition } from './table-definitions';
 
 export type Stamped<Row> = Row & { changedAt: number };
 
@@ -62,7 +63,7 @@ export function createBackupTable<Row extends SqlRecord<Row>>(
 
   return {
     listRows: (unit) =>
-      unit === SETTINGS_UNIT
+      unit === SETTINGS_UNIT_KEY
         ? execute<Stamped<Row>>(selectSql)
         : execute<Stamped<Row>>(`${selectSql} WHERE date = ?`, [unit]),
     mergeRow: (row) => mergeVersion(String(row[keyColumn]), toVersion(row)),

@@ -1,7 +1,7 @@
 import type { Connection } from './connection';
 
 /** A JSON value that belongs to this phone and is never backed up. */
-export interface DeviceValue<Value> {
+interface DeviceValue<Value> {
   getValue(): Value | null;
   /** Null clears the value. */
   setValue(value: Value | null): void;

@@ -1,3 +1,4 @@
+import { SETTINGS_UNIT_KEY } from '../../contract/backups';
 import type { DayPlan } from '../domain/day-plan';
 import type { Expense } from '../domain/expense';
 import type { FuelPrice } from '../domain/fuel';
@@ -11,7 +12,7 @@ export interface TableDefinition<Row> {
   name: string;
   keyColumn: keyof Row & string;
   columns: readonly (keyof Row & string)[];
-  /** The backup unit that holds the record: its date, or `SETTINGS_UNIT`. */
+  /** The backup unit that holds the record: its date, or `SETTINGS_UNIT_KEY`. */
   getUnit(row: Row): string;
 }
 
@@ -20,9 +21,7 @@ export interface PreferenceRow {
   json: string;
 }
 
-export const SETTINGS_UNIT = 'settings';
-
-const getSettingsUnit = () => SETTINGS_UNIT;
+const getSettingsUnit = () => SETTINGS_UNIT_KEY;
 const getDateUnit = (row: { date: LocalDate }) => row.date;
 
 export const PREFERENCES_TABLE: TableDefinition<PreferenceRow> = {

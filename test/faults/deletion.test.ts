@@ -9,7 +9,7 @@ import {
 } from '../support/account';
 import { test } from '../support/account-test';
 import { createTestDatabase, restartApp } from '../support/app';
-import { listLeftovers } from '../support/leftovers';
+import { listStoredData } from '../support/stored-data';
 
 async function startFaultyApp(server: SharedServer) {
   const database = new FaultyDatabase(createTestDatabase());
@@ -61,7 +61,7 @@ test('a deletion killed at any later write finishes at the next launch', async (
     server.setOffline(false);
     const restartedApp = restartApp(app);
     await flushPromises();
-    expect(listLeftovers(restartedApp), `after ${writeCount} writes`).toEqual([]);
+    expect(listStoredData(restartedApp), `after ${writeCount} writes`).toEqual([]);
     expect(server.findAccount(), `after ${writeCount} writes`).toBeUndefined();
   }
 });
@@ -73,7 +73,7 @@ test('a deletion works on a full disk', async ({ server }) => {
   await app.deletion.deleteAllData();
   await flushPromises();
 
-  expect(listLeftovers(app)).toEqual([]);
+  expect(listStoredData(app)).toEqual([]);
   expect(server.findAccount()).toBeUndefined();
 });
 
@@ -83,5 +83,5 @@ test('a file that cannot be deleted is reported, and everything else is deleted'
 
   await expect(app.deletion.deleteAllData()).rejects.toThrow('EIO');
   await flushPromises();
-  expect(listLeftovers(app)).toEqual(['rinde.csv']);
+  expect(listStoredData(app)).toEqual(['rinde.csv']);
 });

@@ -64,20 +64,20 @@ export async function paySubscription(app: TestApp, server: LocalServer): Promis
 /** The next call reaches the server at once, and its reply waits for the returned function. */
 export function holdNextReply<Port>(port: Port, methodName: keyof Port): () => Promise<void> {
   const method = port[methodName] as (...args: unknown[]) => Promise<unknown>;
-  let openGate = () => {};
-  const gate = new Promise<void>((resolve) => {
-    openGate = resolve;
+  let resolveRelease = () => {};
+  const release = new Promise<void>((resolve) => {
+    resolveRelease = resolve;
   });
   Object.assign(port as object, {
     async [methodName](...args: unknown[]) {
       Object.assign(port as object, { [methodName]: method });
       const reply = await method(...args);
-      await gate;
+      await release;
       return reply;
     },
   });
   return () => {
-    openGate();
+    resolveRelease();
     return flushPromises();
   };
 }

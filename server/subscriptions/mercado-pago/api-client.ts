@@ -7,7 +7,7 @@ export interface ApiClientOptions {
   timeoutMs: number;
 }
 
-export interface ApiReply {
+interface ApiReply {
   status: number;
   text: string;
 }

@@ -25,7 +25,7 @@ export interface NearbyStation extends Station {
   direction: CompassPoint;
 }
 
-export interface SearchLimits {
+interface SearchLimits {
   maxCount: number;
   radiusMetres: number;
 }

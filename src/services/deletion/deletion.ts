@@ -27,7 +27,7 @@ export function createDeletionService({ fileExporter, store, account, session, s
     try {
       await clearOutsideDatabase();
     } catch {
-      // A full disk refuses those writes until the database has made room.
+      // A full disk refuses those writes until erasing the database frees space.
       store.eraseDatabase();
       await clearOutsideDatabase();
     } finally {

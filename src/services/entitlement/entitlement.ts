@@ -51,7 +51,7 @@ export function createEntitlementService(dependencies: Dependencies) {
     // A slow check must not undo a cancellation or a payment that was answered before it.
     const isLatest = sequence > lastSavedSequence;
     if (!result.ok) {
-      // An outage of the payment provider casts no doubt on the status that the server last reported.
+      // A provider outage does not invalidate the status that the server last reported.
       const isFailedCheck = result.error !== 'sessionEnded' && result.error !== 'paymentsUnavailable';
       if (isLatest && isFailedCheck) saveFailedCheck();
       return result;

@@ -9,7 +9,7 @@ import type { DayService } from './days';
 
 type Dependencies = Pick<Ports, 'clock'> & { store: Store; settings: SettingsService; days: DayService };
 
-export type PlanInput = Pick<DayPlan, 'date' | 'goalNet' | 'plannedHours' | 'vehicleType'>;
+type PlanInput = Pick<DayPlan, 'date' | 'goalNet' | 'plannedHours' | 'vehicleType'>;
 export type DayActuals = Pick<DayPlan, 'actualPayout' | 'actualDistanceMetres'>;
 
 const OPEN_DAY = { actualPayout: null, actualDistanceMetres: null, closedAt: null };

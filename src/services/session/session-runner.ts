@@ -10,9 +10,9 @@ import type { OfferQueue } from './offer-queue';
 import type { SessionLog } from './session-log';
 import type { SessionNotices } from './session-notices';
 
-export type SessionState = 'idle' | 'capturing' | 'paused';
-export type StartBlocker = 'noPlan' | 'dayClosed' | 'paywall' | 'overlayDenied' | 'overlayUnsupported';
-export type StartOutcome = StartBlocker | 'started' | 'alreadyRunning' | 'captureRefused' | 'captureFailed';
+type SessionState = 'idle' | 'capturing' | 'paused';
+type StartBlocker = 'noPlan' | 'dayClosed' | 'paywall' | 'overlayDenied' | 'overlayUnsupported';
+type StartOutcome = StartBlocker | 'started' | 'alreadyRunning' | 'captureRefused' | 'captureFailed';
 
 interface SessionEntitlement {
   canStartSession(date: LocalDate): boolean;

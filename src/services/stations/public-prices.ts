@@ -10,7 +10,6 @@ import type { Position } from '../../domain/stations/position';
 import type { FuelSnapshot } from '../../domain/stations/snapshot';
 import type { FuelType } from '../../domain/vehicle';
 import type { Store } from '../../store/store';
-import type { SettingsService } from '../settings';
 
 /** The search that a chosen price came from. */
 export interface StationSearch {
@@ -21,14 +20,14 @@ export interface StationSearch {
 }
 
 /** Saves the price of a station or an area, and keeps it in step with later snapshots. */
-export function createPublicPrices({ store, settings }: { store: Store; settings: SettingsService }) {
+export function createPublicPrices(store: Store) {
   // A device value, because a position must stay out of the backup.
   const typicalPriceOrigins =
     store.createDeviceValue<Partial<Record<FuelType, Position>>>('typicalPriceOrigins');
 
   function chooseStation({ fuelType, fetchedAt }: StationSearch, station: Station): void {
     const { id, name, pricePerLitre, priceDate } = station;
-    settings.saveFuelPrice({
+    store.fuelPrices.saveRecord({
       fuelType,
       pricePerLitre,
       source: 'public',
@@ -41,7 +40,7 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
 
   function chooseTypicalPrice({ fuelType, origin, fetchedAt }: StationSearch, pricePerLitre: Centavos): void {
     store.runTransaction(() => {
-      settings.saveFuelPrice({
+      store.fuelPrices.saveRecord({
         fuelType,
         pricePerLitre,
         source: 'public',
@@ -55,7 +54,7 @@ export function createPublicPrices({ store, settings }: { store: Store; settings
   }
 
   function listPublicPrices(): FuelPrice[] {
-    return settings.listFuelPrices().filter((price) => price.source === 'public');
+    return store.fuelPrices.listRecords().filter((price) => price.source === 'public');
   }
 
   function findCurrentPrice(

@@ -8,7 +8,7 @@ import type { SettingsService } from '../settings';
 
 type Dependencies = Pick<Ports, 'locator'> & { store: Store; settings: SettingsService };
 
-export interface SearchArea extends Position {
+interface SearchArea extends Position {
   country: CountryCode;
   /** Null for the phone's own position. */
   cityName: string | null;

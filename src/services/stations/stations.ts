@@ -26,8 +26,8 @@ export interface StationList extends StationSearch {
 const BACKGROUND_RETRY_DELAY_MS = MS_PER_HOUR;
 
 export function createStationService(dependencies: Dependencies) {
-  const { clock, device, sessionLog } = dependencies;
-  const { listPublicPrices, updatePublicPrices, ...priceChoices } = createPublicPrices(dependencies);
+  const { clock, device, store, sessionLog } = dependencies;
+  const { listPublicPrices, updatePublicPrices, ...priceChoices } = createPublicPrices(store);
   const { cancelLocationRequest, ...searchArea } = createSearchArea(dependencies);
   const cache = createSnapshotCache(dependencies, updatePublicPrices);
   let nextBackgroundAttemptMs = Number.NEGATIVE_INFINITY;

@@ -26,7 +26,7 @@ async function startTwoPhones(server: SharedServer) {
   return { first, second, expense: first.days.getDay(START_DATE).expenses[0] };
 }
 
-async function syncInTurn(...phones: TestApp[]): Promise<void> {
+async function syncSequentially(...phones: TestApp[]): Promise<void> {
   for (const phone of phones) expect(await phone.backup.syncBackup()).toEqual({ ok: true, value: null });
 }
 
@@ -35,7 +35,7 @@ test('an older edit does not overwrite a newer one', async ({ server }) => {
   second.expenses.saveExpense({ ...expense, amount: fromPesos(60) });
   server.ports.clock.advanceTime(1);
   first.expenses.saveExpense({ ...expense, amount: fromPesos(70) });
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect((await startRestoredApp(server)).expenses.findExpense(expense.id).amount).toBe(fromPesos(70));
 });
@@ -44,7 +44,7 @@ test('a deletion beats an edit of the same instant', async ({ server }) => {
   const { first, second, expense } = await startTwoPhones(server);
   first.expenses.deleteExpense(expense.id);
   second.expenses.saveExpense({ ...expense, amount: fromPesos(60) });
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect(second.expenses.findExpense(expense.id)).toBeNull();
 });
@@ -52,9 +52,9 @@ test('a deletion beats an edit of the same instant', async ({ server }) => {
 test('an undone deletion reaches the other phone', async ({ server }) => {
   const { first, second, expense } = await startTwoPhones(server);
   const undoDeletion = first.expenses.deleteExpense(expense.id);
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
   undoDeletion();
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect(second.expenses.findExpense(expense.id)).toEqual(expense);
 });
@@ -62,7 +62,7 @@ test('an undone deletion reaches the other phone', async ({ server }) => {
 test('an expense moved to another day exists once', async ({ server }) => {
   const { first, second, expense } = await startTwoPhones(server);
   first.expenses.saveExpense({ ...expense, date: '2027-02-20' });
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect(dumpRecords(second).expenses).toMatchObject([{ id: expense.id, date: '2027-02-20' }]);
 });
@@ -73,7 +73,7 @@ test('a push between the pull and the push of another phone is kept', async ({ s
   addExpense(second, 'toll', 20);
   const releaseReply = holdNextReply(server.ports.backups, 'pullPage');
   await enterForeground(first);
-  await syncInTurn(second);
+  await syncSequentially(second);
   await releaseReply();
 
   expect((await startRestoredApp(server)).days.getCurrentDay().totals.costs.toll).toBe(fromPesos(30));
@@ -84,13 +84,13 @@ test("a station's refresh does not overwrite a price typed on the other phone", 
   await publishPrices(first, 23);
   await first.stations.refreshSnapshot();
   chooseStation(first, '1');
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
   server.ports.clock.advanceTime(MS_PER_HOUR);
   second.settings.saveManualFuelPrice('regular', fromPesos(25.5));
   server.ports.clock.advanceTime(MS_PER_DAY);
   await publishPrices(first, 23.1);
   await first.stations.refreshSnapshot();
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect(second.settings.findFuelPrice('regular').pricePerLitre).toBe(fromPesos(25.5));
 });
@@ -98,14 +98,14 @@ test("a station's refresh does not overwrite a price typed on the other phone", 
 test('a trip at a new fuel price does not reopen a day closed on the other phone', async ({ server }) => {
   const { first, second } = await startTwoPhones(server);
   planDay(first);
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
   const actuals = { actualPayout: fromPesos(900), actualDistanceMetres: null };
   server.ports.clock.advanceTime(MS_PER_HOUR);
   second.session.closeDay(second.days.getCurrentDate(), actuals);
   server.ports.clock.advanceTime(MS_PER_HOUR);
   first.settings.saveManualFuelPrice('regular', fromPesos(25));
   addTrip(first);
-  await syncInTurn(first, second);
+  await syncSequentially(first, second);
 
   expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
 });
@@ -176,7 +176,7 @@ test('two phones with drifting clocks converge, with nothing lost, doubled or re
         if (action !== 'sync') model.observePhone(phones[phoneIndex]);
       }
       server.setOffline(false);
-      await syncInTurn(phones[0], phones[1], phones[0]);
+      await syncSequentially(phones[0], phones[1], phones[0]);
 
       expect(
         listRecords(phones[0])

@@ -13,7 +13,7 @@ import {
 import { test } from '../../support/account-test';
 import { restartApp, type TestApp } from '../../support/app';
 import { addExpense, receiveOffer, startCapturingApp, startPlannedApp } from '../../support/driver';
-import { listLeftovers } from '../../support/leftovers';
+import { listStoredData } from '../../support/stored-data';
 
 async function deleteAllData({ deletion }: TestApp): Promise<void> {
   await deletion.deleteAllData();
@@ -26,7 +26,7 @@ test('nothing stays on the phone or on the server', async ({ server }) => {
   await app.ports.fileExporter.shareCsv('rinde.csv', 'net');
   await deleteAllData(app);
 
-  expect(listLeftovers(app)).toEqual([]);
+  expect(listStoredData(app)).toEqual([]);
   expect(server.findAccount()).toBeUndefined();
 });
 
@@ -40,7 +40,7 @@ test('capture stops and waiting offers are dropped', async ({ server }) => {
 
   expect(app.session.getState()).toBe('idle');
   expect(app.offers.listWaitingOffers()).toEqual([]);
-  expect(listLeftovers(app)).toEqual([]);
+  expect(listStoredData(app)).toEqual([]);
 });
 
 describe('a reply that arrives afterwards writes nothing', () => {
@@ -57,7 +57,7 @@ describe('a reply that arrives afterwards writes nothing', () => {
     await deleteAllData(app);
     await releaseReply();
 
-    expect(listLeftovers(app)).toEqual([]);
+    expect(listStoredData(app)).toEqual([]);
   });
 
   test('accounts.verifyCode', async ({ server }) => {
@@ -68,7 +68,7 @@ describe('a reply that arrives afterwards writes nothing', () => {
     await deleteAllData(app);
     await releaseReply();
 
-    expect(listLeftovers(app)).toEqual([]);
+    expect(listStoredData(app)).toEqual([]);
   });
 });
 
@@ -84,7 +84,7 @@ describe('offline', () => {
   test('the phone is wiped at once, except for the token', async ({ server }) => {
     const app = await deleteOffline(server);
 
-    expect(listLeftovers(app)).toEqual(['pendingDeletionToken']);
+    expect(listStoredData(app)).toEqual(['pendingDeletionToken']);
     expect([...app.ports.secretStore.secrets.values()]).toEqual(server.findAccount().tokens);
     expect(app.account.isDeletionPending()).toBe(true);
   });
@@ -94,7 +94,7 @@ describe('offline', () => {
     await flushPromises();
 
     expect(server.findAccount()).toBeUndefined();
-    expect(listLeftovers(app)).toEqual([]);
+    expect(listStoredData(app)).toEqual([]);
   });
 
   test('the account is deleted when the connection returns with the app open', async ({ server }) => {
@@ -109,7 +109,7 @@ describe('offline', () => {
     delete server.state.accountsByEmail[DRIVER_EMAIL];
     await enterForeground(app);
 
-    expect(listLeftovers(app)).toEqual([]);
+    expect(listStoredData(app)).toEqual([]);
     expect(app.account.isDeletionPending()).toBe(false);
   });
 

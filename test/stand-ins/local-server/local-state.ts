@@ -25,7 +25,7 @@ export interface LocalServerState {
   accountsByEmail: Record<string, LocalAccount>;
 }
 
-export type LocalReply<Value> = Result<Value, ServerFailure>;
+type LocalReply<Value> = Result<Value, ServerFailure>;
 
 export interface LocalContext {
   state: LocalServerState;

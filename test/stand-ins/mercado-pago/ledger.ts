@@ -31,7 +31,7 @@ export interface Payment {
   currency_id: string;
 }
 
-export interface AuthorizedPayment {
+interface AuthorizedPayment {
   id: number;
   preapproval_id: string;
   status: 'scheduled' | 'processed';

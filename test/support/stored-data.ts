@@ -1,7 +1,7 @@
 import type { TestApp } from './app';
 
 /** Names the tables, secrets and exported files that hold anything. */
-export function listLeftovers({ ports: { database, secretStore, fileExporter } }: TestApp): string[] {
+export function listStoredData({ ports: { database, secretStore, fileExporter } }: TestApp): string[] {
   const filledTableNames = database
     .execute<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table'")
     .map(({ name }) => name)

@@ -12,6 +12,7 @@ import { ServicesProvider } from './screens/startup/services-provider';
 import type { Launcher } from './services/launcher';
 import { ToastHost } from './ui/toast';
 import { useAppFonts } from './ui/use-app-fonts';
+import { ColorsContext, useSystemColors } from './ui/use-colors';
 
 interface AppProps {
   launcher: Launcher;
@@ -21,26 +22,34 @@ interface AppProps {
 export function App({ launcher, Chart }: AppProps) {
   const areFontsReady = useAppFonts();
   const [launchResult, setLaunchResult] = useState(launcher.getResult);
+  const [canGoBack, setCanGoBack] = useState(false);
+  const colors = useSystemColors();
   if (!areFontsReady) return null;
 
   return (
     <SafeAreaProvider>
-      <StatusBar style="auto" />
-      {/* The failure screens cannot rely on the database, so they follow the phone's language. */}
-      <LocalizationContext value={launcher.getDeviceLocalization()}>
-        {launchResult.ok ? (
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <ServicesProvider services={launchResult.value}>
-              <ChartContext value={Chart}>
-                <RootNavigator />
-              </ChartContext>
-            </ServicesProvider>
-          </ErrorBoundary>
-        ) : (
-          <LaunchFailureScreen launcher={launcher} failure={launchResult.error} onResult={setLaunchResult} />
-        )}
-      </LocalizationContext>
-      <ToastHost />
+      <ColorsContext value={colors}>
+        <StatusBar style="auto" />
+        {/* The failure screens cannot rely on the database, so they follow the phone's language. */}
+        <LocalizationContext value={launcher.getDeviceLocalization()}>
+          {launchResult.ok ? (
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <ServicesProvider services={launchResult.value}>
+                <ChartContext value={Chart}>
+                  <RootNavigator onCanGoBackChange={setCanGoBack} />
+                </ChartContext>
+              </ServicesProvider>
+            </ErrorBoundary>
+          ) : (
+            <LaunchFailureScreen
+              launcher={launcher}
+              failure={launchResult.error}
+              onResult={setLaunchResult}
+            />
+          )}
+        </LocalizationContext>
+        <ToastHost isBesideBackButton={canGoBack} />
+      </ColorsContext>
     </SafeAreaProvider>
   );
 }

@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { cautionColors, radii, spacing } from './tokens';
-import { PanelColorsContext } from './use-colors';
+import { ColorsContext } from './use-colors';
 
 /** A warning of a word or two, on a small caution sign. */
 export function Badge({ label }: { label: string }) {
   return (
-    <PanelColorsContext value={cautionColors}>
+    <ColorsContext value={cautionColors}>
       <View style={styles.badge}>
         <Text variant="label">{label}</Text>
       </View>
-    </PanelColorsContext>
+    </ColorsContext>
   );
 }
 

@@ -15,8 +15,6 @@ const VARIANTS = {
 interface ButtonProps {
   /** Shown on the button and read by a screen reader. */
   label: string;
-  /** Replaces `label` for a screen reader, where `label` needs its context. */
-  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -27,7 +25,7 @@ interface ButtonProps {
 export type Action = Pick<ButtonProps, 'label' | 'onPress'>;
 
 export function Button(props: ButtonProps) {
-  const { label, accessibilityLabel = label, onPress, variant = 'primary', icon, isBusy, isDisabled } = props;
+  const { label, onPress, variant = 'primary', icon, isBusy, isDisabled } = props;
   const { fill, tone } = VARIANTS[variant];
   const colors = useColors();
   const contentColor = useToneColor(tone);
@@ -35,7 +33,7 @@ export function Button(props: ButtonProps) {
   return (
     <Pressable
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

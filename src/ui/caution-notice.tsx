@@ -4,7 +4,7 @@ import type { Action } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { cautionColors, PRESSED_OPACITY, radii, sizes, spacing } from './tokens';
-import { PanelColorsContext } from './use-colors';
+import { ColorsContext } from './use-colors';
 
 interface CautionNoticeProps {
   title: string;
@@ -16,7 +16,7 @@ interface CautionNoticeProps {
 export function CautionNotice({ title, message, actions }: CautionNoticeProps) {
   const isInline = !message && actions?.length === 1;
   return (
-    <PanelColorsContext value={cautionColors}>
+    <ColorsContext value={cautionColors}>
       <View role="alert" aria-live="polite" style={[styles.notice, isInline && styles.inlineNotice]}>
         <View style={[styles.titleLine, isInline && styles.fill]}>
           <Icon icon={TriangleAlert} />
@@ -33,7 +33,7 @@ export function CautionNotice({ title, message, actions }: CautionNoticeProps) {
           </View>
         )}
       </View>
-    </PanelColorsContext>
+    </ColorsContext>
   );
 }
 

@@ -10,7 +10,6 @@ interface FigureProps {
   variant?: 'figure' | 'title' | 'heading';
   tone?: Tone;
   align?: 'center' | 'right';
-  testID?: string;
 }
 
 // Upper bounds of Overpass ExtraBold's advance widths.

@@ -6,6 +6,7 @@ import type { Action } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { PAGE_MARGIN, sizes, spacing } from './tokens';
+import { useAfterPaint } from './use-after-paint';
 import { useColors } from './use-colors';
 import { useKeyboardHeight } from './use-keyboard-height';
 
@@ -35,6 +36,9 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   // Under edge-to-edge, Android no longer resizes the window for the keyboard.
   const keyboardHeight = useKeyboardHeight();
+  // The header answers the tap at once, and the rest follows.
+  const isBodyMounted = useAfterPaint<boolean>(true, false);
+  const body = isBodyMounted && children;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -46,13 +50,15 @@ export function ScreenLayout({
     <View style={[styles.fill, safeArea, { backgroundColor: colors.background }]}>
       <Header {...header} />
       {hasOwnScroll ? (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{body}</View>
       ) : (
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+          {body}
         </ScrollView>
       )}
-      {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
+      {isBodyMounted && footer && (
+        <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>
+      )}
     </View>
   );
 }

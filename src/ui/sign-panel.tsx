@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, signColors, sizes, spacing } from './tokens';
-import { PanelColorsContext, useColors } from './use-colors';
+import { ColorsContext, useColors } from './use-colors';
 
 /** The blue panel that holds a screen's main figure. */
 export function SignPanel({ children }: { children: ReactNode }) {
@@ -9,7 +9,7 @@ export function SignPanel({ children }: { children: ReactNode }) {
   return (
     <View style={[styles.panel, { backgroundColor: colors.sign }]}>
       <View style={styles.keyline}>
-        <PanelColorsContext value={signColors}>{children}</PanelColorsContext>
+        <ColorsContext value={signColors}>{children}</ColorsContext>
       </View>
     </View>
   );

@@ -2,13 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { type Action, Button } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { darkColors, radii, sizes, spacing } from './tokens';
-import { PanelColorsContext } from './use-colors';
+import { ColorsContext } from './use-colors';
 
+type ToastParams = ToastConfigParams<{ action?: Action }>;
+
+const SLIDE_DURATION_MS = 150;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
@@ -23,15 +26,20 @@ export function showErrorToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-const TOAST_CONFIG: ToastConfig = {
-  success: (params) => <ToastBar {...params} />,
-  error: (params) => <ToastBar {...params} />,
-};
-
-/** Toasts cover the header, which keeps them clear of the main figure, the main action and the keyboard. */
-export function ToastHost() {
+/** Toasts cover the title, which keeps them clear of the main figure, the main action and the keyboard. */
+export function ToastHost({ isBesideBackButton }: { isBesideBackButton: boolean }) {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="top" topOffset={insets.top + spacing.xs} />;
+  const renderBar = (params: ToastParams) => (
+    <ToastBar {...params} marginLeft={isBesideBackButton ? sizes.minTarget : spacing.sm} />
+  );
+  return (
+    <Toast
+      config={{ success: renderBar, error: renderBar }}
+      animationConfig={{ type: 'timing', duration: SLIDE_DURATION_MS }}
+      position="top"
+      topOffset={insets.top + spacing.xs}
+    />
+  );
 }
 
 function ToastBar({
@@ -40,7 +48,8 @@ function ToastBar({
   isVisible,
   hide,
   props: { action },
-}: ToastConfigParams<{ action?: Action }>) {
+  marginLeft,
+}: ToastParams & { marginLeft: number }) {
   // The library only moves a hidden toast off screen, where a screen reader could still press its action.
   if (!isVisible) return <View style={styles.placeholder} />;
   const isError = type === 'error';
@@ -51,8 +60,8 @@ function ToastBar({
   }
 
   return (
-    <PanelColorsContext value={darkColors}>
-      <View style={styles.bar}>
+    <ColorsContext value={darkColors}>
+      <View style={[styles.bar, { marginLeft }]}>
         <Pressable role="status" onPress={() => hide()} style={styles.body}>
           <Icon icon={isError ? CircleAlert : CircleCheck} tone={isError ? 'negative' : 'positive'} />
           <Text variant="strong" style={styles.message}>
@@ -61,7 +70,7 @@ function ToastBar({
         </Pressable>
         {action && <Button label={action.label} variant="plain" onPress={runAction} />}
       </View>
-    </PanelColorsContext>
+    </ColorsContext>
   );
 }
 
@@ -71,7 +80,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     alignSelf: 'stretch',
     flexDirection: 'row',
-    marginHorizontal: spacing.sm,
+    marginRight: spacing.sm,
     paddingRight: spacing.sm,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: darkColors.hairline,

@@ -2,12 +2,15 @@ import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Colors, darkColors, lightColors } from './tokens';
 
-/** A coloured panel provides this, so that its children stay legible without knowing where they are. */
-export const PanelColorsContext = createContext<Colors | null>(null);
+/** Provided by the app, and again by each coloured panel, so that its children stay legible. */
+export const ColorsContext = createContext<Colors>(lightColors);
 
 export function useColors(): Colors {
-  const themeColors = useColorScheme() === 'dark' ? darkColors : lightColors;
-  return useContext(PanelColorsContext) ?? themeColors;
+  return useContext(ColorsContext);
+}
+
+export function useSystemColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
 }
 
 const TONE_COLOR_NAMES = {

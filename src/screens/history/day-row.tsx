@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import type { LocalDate } from '../../domain/local-date';
 import { ListRow } from '../../ui/list-row';
 import { getGoalStatus } from '../day/goal-status';
@@ -6,7 +7,7 @@ import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
 
 /** Reads its own day, so that the list does work only for the rows on screen. */
-export function DayRow({ date }: { date: LocalDate }) {
+export const DayRow = memo(function DayRow({ date }: { date: LocalDate }) {
   const navigation = useNavigation();
   const { messages, formatDateTitle, formatMoney } = useLocalization();
   const day = useServiceData(({ days }) => days.getDay(date), [date]);
@@ -23,4 +24,4 @@ export function DayRow({ date }: { date: LocalDate }) {
       onPress={() => navigation.navigate('Day', { date })}
     />
   );
-}
+});

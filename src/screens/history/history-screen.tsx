@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SingleChoice } from '../../ui/single-choice';
 import { PAGE_MARGIN, spacing } from '../../ui/tokens';
+import { useAfterPaint } from '../../ui/use-after-paint';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
@@ -9,11 +10,12 @@ import { PeriodDays } from './period-days';
 import { RecentDays } from './recent-days';
 
 const VIEWS = ['days', 'week', 'month'] as const;
+type ViewName = (typeof VIEWS)[number];
 
 export function HistoryScreen() {
   const { common, history } = useLocalization().messages;
-  const [view, setView] = useState<(typeof VIEWS)[number]>('days');
-  const latestDate = useServiceData(({ expenses }) => expenses.getLatestDate(), []);
+  const [view, setView] = useState<ViewName>('days');
+  const deferredView = useAfterPaint(view);
 
   return (
     <Screen hasOwnScroll title={common.tabs.history}>
@@ -26,14 +28,16 @@ export function HistoryScreen() {
           onChange={setView}
         />
       </View>
-      {view === 'days' ? (
-        <RecentDays latestDate={latestDate} />
-      ) : (
-        <PeriodDays key={view} kind={view} latestDate={latestDate} />
-      )}
+      <HistoryView view={deferredView} />
     </Screen>
   );
 }
+
+const HistoryView = memo(function HistoryView({ view }: { view: ViewName }) {
+  const latestDate = useServiceData(({ expenses }) => expenses.getLatestDate(), []);
+  if (view === 'days') return <RecentDays latestDate={latestDate} />;
+  return <PeriodDays key={view} kind={view} latestDate={latestDate} />;
+});
 
 const styles = StyleSheet.create({
   viewChoice: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md, paddingBottom: spacing.xs },

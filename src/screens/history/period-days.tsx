@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { type DateRange, getPeriodRange, type LocalDate, type PeriodKind } from '../../domain/local-date';
 import { getAdjacentPeriod } from '../../domain/period';
 import type { Localization } from '../../i18n/localization';
@@ -18,7 +18,7 @@ export function PeriodDays({ kind, latestDate }: { kind: PeriodKind; latestDate:
   const summary = usePeriodSummary(range);
   const createStepAction = (label: string, direction: -1 | 1) => ({
     label,
-    onPress: () => setRange(getAdjacentPeriod(kind, range, direction)),
+    onPress: () => startTransition(() => setRange(getAdjacentPeriod(kind, range, direction))),
   });
 
   return (

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useSyncExternalStore } from 'react';
+import { memo, startTransition, useSyncExternalStore } from 'react';
 import { AccountScreen } from '../account/account-screen';
 import { CloseDayScreen } from '../close-day/close-day-screen';
 import { DayScreen } from '../day/day-screen';
@@ -17,6 +17,7 @@ import { PlanDayScreen } from '../plan-day/plan-day-screen';
 import { SessionStartScreen } from '../session-start/session-start-screen';
 import { DrivingCostsScreen } from '../settings/driving-costs-screen';
 import { ThresholdsScreen } from '../settings/thresholds-screen';
+import { ChangeVersionProvider } from '../shared/change-version-provider';
 import { useServices } from '../shared/use-services';
 import { SignInScreen } from '../sign-in/sign-in-screen';
 import { WaitingOffersScreen } from '../today/waiting-offers-screen';
@@ -25,13 +26,18 @@ import { EditTripScreen } from '../trip/edit-trip-screen';
 import { TripAmountScreen } from '../trip/trip-amount-screen';
 import { TripScreen } from '../trip/trip-screen';
 import { VehicleScreen } from '../vehicle/vehicle-screen';
+import { DoubleTapGuard } from './double-tap-guard';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './tab-navigator';
 import { useNavigationTheme } from './use-navigation-theme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-export function RootNavigator() {
+interface RootNavigatorProps {
+  onCanGoBackChange(canGoBack: boolean): void;
+}
+
+export const RootNavigator = memo(function RootNavigator({ onCanGoBackChange }: RootNavigatorProps) {
   const { changes, settings } = useServices();
   const isOnboarded = useSyncExternalStore(changes.subscribe, settings.isOnboarded);
   // A change of country clears only the fuel prices, so a driver who has a vehicle skips the introduction.
@@ -43,9 +49,19 @@ export function RootNavigator() {
       key={String(isOnboarded)}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
+      onReady={() => onCanGoBackChange(false)}
+      onStateChange={(state) =>
+        startTransition(() => onCanGoBackChange(state !== undefined && state.index > 0))
+      }
     >
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Tabs' : onboardingRouteName}
+        screenLayout={({ children }) => (
+          <ChangeVersionProvider>
+            {children}
+            <DoubleTapGuard />
+          </ChangeVersionProvider>
+        )}
         screenOptions={{ headerShown: false }}
       >
         {isOnboarded ? (
@@ -83,4 +99,4 @@ export function RootNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

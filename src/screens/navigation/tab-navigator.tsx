@@ -11,6 +11,7 @@ import { radii, sizes, spacing } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 import { HistoryScreen } from '../history/history-screen';
 import { SettingsScreen } from '../settings/settings-screen';
+import { ChangeVersionProvider } from '../shared/change-version-provider';
 import { useLocalization } from '../shared/use-localization';
 import { TodayScreen } from '../today/today-screen';
 import type { TabParamList } from './routes';
@@ -22,6 +23,7 @@ export function TabNavigator() {
   const height = sizes.target + spacing.xs + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ChangeVersionProvider>{children}</ChangeVersionProvider>}
       screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle: { height } }}
     >
       <Tab.Screen name="Today" component={TodayScreen} options={createTabOptions(tabs.today, Gauge)} />

@@ -1,17 +1,22 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type DependencyList, useMemo, useSyncExternalStore } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { type DependencyList, useMemo, useRef } from 'react';
 import type { Services } from '../../services/services';
+import { ChangeVersionContext } from './change-version-provider';
+import { useRequiredContext } from './use-required-context';
 import { useServices } from './use-services';
-
-const subscribeToNothing = () => () => {};
 
 /**
  * Calls `read` again after each change to the services or to `dependencies`.
- * A screen that is out of focus is not subscribed, and catches up when it regains focus.
+ * The parts of the result that are unchanged keep their identity, so their rows and charts are not redrawn.
  */
 export function useServiceData<Data>(read: (services: Services) => Data, dependencies: DependencyList): Data {
   const services = useServices();
-  const { subscribe, getVersion } = services.changes;
-  const version = useSyncExternalStore(useIsFocused() ? subscribe : subscribeToNothing, getVersion);
-  return useMemo(() => read(services), [services, version, ...dependencies]);
+  const version = useRequiredContext(ChangeVersionContext, 'ChangeVersionContext');
+  const previousData = useRef<Data>(undefined);
+  const data = useMemo(
+    () => replaceEqualDeep(previousData.current, read(services)),
+    [services, version, ...dependencies],
+  );
+  previousData.current = data;
+  return data;
 }

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import type { Undo } from '../../services/ledger/undo';
 import { showErrorToast, showSuccessToast } from '../../ui/toast';
 import { useLocalization } from './use-localization';
@@ -6,9 +8,10 @@ type Write = (() => Undo) | (() => void);
 
 /** The returned function runs a synchronous write, reports its outcome, and returns whether it was saved. */
 export function useWrite() {
+  const navigation = useContext(NavigationContext);
   const { common } = useLocalization().messages;
 
-  return function runWrite(write: Write, successMessage?: string): boolean {
+  function runWrite(write: Write, successMessage?: string): boolean {
     try {
       const undo = write();
       const undoAction =
@@ -21,5 +24,9 @@ export function useWrite() {
       showErrorToast(common.saveFailed);
       return false;
     }
-  };
+  }
+
+  // A screen that is sliding out can still receive the second tap on its Save.
+  return (write: Write, successMessage?: string) =>
+    (navigation?.isFocused() ?? true) && runWrite(write, successMessage);
 }

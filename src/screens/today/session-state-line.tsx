@@ -4,21 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { cautionColors, spacing } from '../../ui/tokens';
-import { PanelColorsContext } from '../../ui/use-colors';
+import { ColorsContext, useColors } from '../../ui/use-colors';
 import { useLocalization } from '../shared/use-localization';
 
 export function SessionStateLine({ state }: { state: 'capturing' | 'paused' }) {
   const { states } = useLocalization().messages.session;
+  const colors = useColors();
   const isPaused = state === 'paused';
   return (
-    <PanelColorsContext value={isPaused ? cautionColors : null}>
+    <ColorsContext value={isPaused ? cautionColors : colors}>
       <View aria-live="polite" style={[styles.line, isPaused && styles.pausedLine]}>
         <Icon icon={isPaused ? TriangleAlert : ScanText} tone="action" size={16} />
         <Text variant="label" tone="action" style={styles.text}>
           {states[state]}
         </Text>
       </View>
-    </PanelColorsContext>
+    </ColorsContext>
   );
 }
 

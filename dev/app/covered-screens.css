@@ -5,5 +5,5 @@
 [aria-hidden="true"][style*="display: none"] {
   /* biome-ignore lint/complexity/noImportantStyles: overrides an inline style */
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import type { Launcher, LaunchResult } from '../../src/services/launcher';
 import type { Services } from '../../src/services/services';
 import type { AppStage, PhoneStore } from '../phone/phone-state';
@@ -21,8 +22,10 @@ export function observeLauncher(launcher: Launcher, store: PhoneStore): Launcher
 function observeServices(services: Services, store: PhoneStore): void {
   function publishState(): void {
     const { country, language } = services.settings.getLocalization();
+    const app = { stage: getStage(services), country, language };
+    if (shallow(app, store.getState().app)) return;
     document.documentElement.lang = language;
-    store.setState({ app: { stage: getStage(services), country, language } });
+    store.setState({ app });
   }
   services.changes.subscribe(publishState);
   publishState();

@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { lazy } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { createLauncher } from '../../src/services/launcher';
 import { acceptDroppedScreenshots } from '../phone/accept-dropped-screenshots';
@@ -7,6 +8,9 @@ import type { Phone } from '../phone/phone';
 import { createBrowserPorts } from './browser-ports';
 import { observeLauncher } from './observe-launcher';
 import './covered-screens.css';
+
+// Android's default. Without it, a browser keeps painting the tabs beneath the open one.
+enableScreens();
 
 const Chart = lazy(() => import('../browser-chart'));
 

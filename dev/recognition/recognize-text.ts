@@ -1,4 +1,3 @@
-import Ocr from '@gutenye/ocr-node';
 import sharp from 'sharp';
 
 export const MAX_IMAGE_BYTES = 20 * 1024 * 1024;
@@ -30,14 +29,20 @@ let engine: Promise<OcrEngine> | undefined;
 export async function recognizeText(imageBytes: Uint8Array): Promise<RecognizedText> {
   assertImageSize(imageBytes.byteLength);
   const { png, size, scale } = await decodeImage(imageBytes);
-  // ONNX Runtime's worker threads busy-wait, which starves the bundler and the browser on a small machine.
-  engine ??= Ocr.create({ onnxOptions: { intraOpNumThreads: 1 } });
+  engine ??= createEngine();
   const detections = await (await engine).detect(png);
   return {
     size,
     lines: detections.map(({ text }) => text),
     boxes: detections.map(({ box }) => getBoundingBox(box, scale)),
   };
+}
+
+async function createEngine(): Promise<OcrEngine> {
+  // Imported on first use: it is large, and installs process-wide error handlers.
+  const { default: Ocr } = await import('@gutenye/ocr-node');
+  // ONNX Runtime's worker threads busy-wait, which starves the bundler and the browser on a small machine.
+  return Ocr.create({ onnxOptions: { intraOpNumThreads: 1 } });
 }
 
 export function assertImageSize(byteCount: number): void {

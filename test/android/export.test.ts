@@ -1,34 +1,9 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { runExpo } from './expo-cli';
+import { expect, test } from 'vitest';
+import { EXPORT_SERVER_URL, exportAndroidBundle } from './export-bundle';
 
-const SERVER_URL = 'https://export-check.example';
 const HERMES_MAGIC = 'c61fbc03c103191f';
 
-const workDirectory = mkdtempSync(join(tmpdir(), 'rinde-export-'));
-let bundle: Buffer;
-let sourcePaths: string[];
-
-beforeAll(async () => {
-  const outputDirectory = join(workDirectory, 'dist');
-  await runExpo(
-    'cli',
-    ['export', '--platform', 'android', '--source-maps', '--output-dir', outputDirectory],
-    {
-      EXPO_PUBLIC_SERVER_URL: SERVER_URL,
-      // Metro caches under TMPDIR. A cache of its own keeps SERVER_URL out of later builds.
-      TMPDIR: workDirectory,
-    },
-  );
-  const metadata = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
-  const bundlePath = join(outputDirectory, metadata.fileMetadata.android.bundle);
-  bundle = readFileSync(bundlePath);
-  sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
-});
-
-afterAll(() => rmSync(workDirectory, { recursive: true }));
+const { bundle, sourcePaths } = await exportAndroidBundle();
 
 test('the app compiles to Hermes bytecode', () => {
   expect(bundle.subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC);
@@ -56,5 +31,5 @@ test("the export holds none of the browser stand-ins' libraries", () => {
 });
 
 test('the server address comes from EXPO_PUBLIC_SERVER_URL', () => {
-  expect(bundle.includes(SERVER_URL)).toBe(true);
+  expect(bundle.includes(EXPORT_SERVER_URL)).toBe(true);
 });

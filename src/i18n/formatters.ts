@@ -9,20 +9,21 @@ import { MS_PER_MINUTE, toKm } from '../domain/units';
 
 const DATE_LOCALES = { es, en: enUS };
 
+/** `short` and `withYear` appear inside sentences, where no-break spaces keep them on one line. */
 const DATE_PATTERNS = {
   es: {
     long: "EEEE d 'de' MMMM",
     weekday: 'EEE d MMM',
-    short: 'd MMM',
-    withYear: 'd MMM y',
+    short: 'd\u00a0MMM',
+    withYear: 'd\u00a0MMM\u00a0y',
     month: 'MMMM y',
     dayName: 'EEE',
   },
   en: {
     long: 'EEEE, MMMM d',
     weekday: 'EEE, MMM d',
-    short: 'MMM d',
-    withYear: 'MMM d, y',
+    short: 'MMM\u00a0d',
+    withYear: 'MMM\u00a0d,\u00a0y',
     month: 'MMMM y',
     dayName: 'EEE',
   },

@@ -101,3 +101,16 @@ test('Undo restores a deleted expense', async ({ openDrive }) => {
 
   await expectFigure(drive, 'Net so far', '$420');
 });
+
+test('the date steps by weeks, and never past today', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
+  const dateField = drive.app.getByRole('group', { name: 'Date' });
+  await tapButton(drive, 'Add expense');
+  await tapButton(drive, 'Previous week');
+  await tapButton(drive, 'Next day');
+  await expect(dateField).toContainText('Tue, Feb 23');
+
+  await tapButton(drive, 'Next week');
+
+  await expect(dateField).toContainText('Mon, Mar 1');
+});

@@ -90,7 +90,7 @@ test('an Argentine list sorts by price and dates each row', async ({ openDrive }
 
   await drive.app.getByRole('radio', { name: 'Cheapest' }).click();
 
-  await expect(getStationRows(drive).first()).toHaveText(/El Puente.*1\.995.*price of Jan 19/);
+  await expect(getStationRows(drive).first()).toHaveText(/El Puente.*1\.995.*price of Jan\s19/);
 });
 
 test('offline without a cache, the screen leads to the manual price', async ({ openDrive }) => {

@@ -1,7 +1,8 @@
 import { startApp } from '../support/app';
+import { expectText } from './support/account-flows';
 import { expectFigure } from './support/figures';
 import { expect, test } from './support/fixture';
-import { fillField, planDay, tapButton } from './support/flows';
+import { advanceToFuelPrice, fillField, planDay, tapButton } from './support/flows';
 
 test('choosing Argentina on a Mexican phone offers GNC and formats Argentine pesos', async ({
   openDrive,
@@ -33,4 +34,16 @@ test('onboarding that was left before the fuel price resumes at the vehicle', as
 
   await expect(drive.app.getByRole('radio', { name: 'Motorcycle' })).toBeChecked();
   await expect(drive.app.getByRole('textbox', { name: 'Km per litre' })).toHaveValue('35');
+});
+
+test('going back past the saved vehicle asks no question', async ({ openDrive }) => {
+  const drive = await openDrive({ language: 'en' });
+  await advanceToFuelPrice(drive);
+  await expectText(drive, 'Step 5 of 5');
+  await tapButton(drive, 'Back');
+  await expectText(drive, 'Step 4 of 5');
+
+  await tapButton(drive, 'Back');
+
+  await expectText(drive, 'Step 3 of 5');
 });

@@ -35,8 +35,8 @@ export const spanish = {
     blackScreenDetail: 'Todo negro',
     fields: {
       fare: 'Tarifa',
-      pickupKm: 'Recogida km',
-      pickupMin: 'Recogida min',
+      pickupKm: 'Ida km',
+      pickupMin: 'Ida min',
       tripKm: 'Viaje km',
       tripMin: 'Viaje min',
     },

@@ -22,7 +22,7 @@ export const account: Messages['account'] = {
     browserUnavailable: 'No browser could be opened. Install or enable one and try again.',
     storageFailed: "That didn't finish. Check that your phone has free space and try again.",
   },
-  serverFailure: 'The service did not answer properly. Try again in a few minutes.',
+  serverFailure: 'Something failed on our side. Try again in a few minutes.',
   signIn: {
     title: 'Sign in',
     benefit: 'To back up your data and subscribe',
@@ -73,7 +73,7 @@ export const account: Messages['account'] = {
     trial: (used, total) => `Free trial: ${used} of ${total} days used`,
     trialEnded: 'Your free trial has ended',
     expired: 'Expired',
-    renews: (date) => `Active. Renews on ${date}`,
+    paidUntil: (date) => `Active. Paid until ${date}`,
     cancelled: (date) => `Cancelled. Yours until ${date}`,
     grace: (date) => `Not confirmed. Yours until ${date}`,
     unconfirmedMessage: 'Connect to the internet and tap Check payment. Do not pay again.',

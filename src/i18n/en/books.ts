@@ -37,7 +37,7 @@ export const books: Messages['books'] = {
   expense: {
     editTitle: 'Edit expense',
     category: 'Category',
-    fuelTile: 'Fuel',
+    fuelTile: { MX: 'Fuel', AR: 'Fuel' },
     amount: 'Amount',
     optional: (label) => `${label} (optional)`,
     note: 'Note',
@@ -48,8 +48,8 @@ export const books: Messages['books'] = {
     netUnchanged: (net) => `Day net stays at ${net}`,
     isDayFuel: "It is this day's fuel",
     receiptUses: {
-      chargeDay: 'Replaces the estimate by km',
-      recordOnly: 'Only recorded: the day goes by km',
+      chargeDay: 'Charged in place of the estimate',
+      recordOnly: 'Only recorded, not charged',
     },
     mismatches: {
       severalDayTank: {
@@ -77,7 +77,7 @@ export const books: Messages['books'] = {
     fare: 'Offered fare',
     distance: 'Distance',
     duration: 'Time',
-    includePickup: 'Include the way to the pickup.',
+    includePickup: 'Include the drive to the pickup.',
     net: 'Net after fuel',
     otherTip: 'Other',
     amounts: {

@@ -20,7 +20,6 @@ export const common: Messages['common'] = {
   back: 'Back',
   cancel: 'Cancel',
   continue: 'Continue',
-  delete: 'Delete',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

@@ -34,6 +34,7 @@ export const fuel: Messages['fuel'] = {
     unavailableAdvice: 'Check your connection or type the price below.',
     empty: (distance) => `No prices within ${distance}`,
     emptyAdvice: 'Try another city or type what you pay.',
+    instruction: 'Tap a price to use it.',
     typicalPrice: 'Typical price in the area',
     typicalPriceBasis: (stationCount) => `Among the ${stationCount} nearest`,
     order: 'Sort',

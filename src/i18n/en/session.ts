@@ -7,12 +7,12 @@ export const session: Messages['session'] = {
   stop: 'Stop session',
   openSettings: 'Open settings',
   states: { capturing: 'Session running: reading offers', paused: 'Paused: not reading offers' },
-  started: 'Ready. You can open Uber or DiDi.',
+  started: 'Ready. Open Uber or DiDi.',
   captureRefused: "Without screen capture, Rinde can't read offers.",
   captureFailed: "Couldn't capture the screen. Close other apps that record it and try again.",
   stopped: {
     title: 'Session stopped',
-    message: (date) => `Finished driving? Close ${date} to see what you kept.`,
+    message: (date) => `Finished driving? Close your day (${date}) to see what you kept.`,
     notNow: 'Not now',
   },
   overlay: {

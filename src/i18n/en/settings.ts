@@ -16,7 +16,6 @@ export const settings: Messages['settings'] = {
     minNetPerHourHint: 'Still applies once your goal is reached.',
     minNetPerKm: 'Minimum net per km',
     minNet: 'Minimum net per trip',
-    placeholder: 'No minimum',
     perTrip: (amount) => `${amount}/trip`,
     saved: 'Minimums saved',
   },
@@ -30,7 +29,6 @@ export const settings: Messages['settings'] = {
     withheldPercent: 'Withheld by the platforms',
     withheldPercentHint:
       'What is taken off the offered fare, such as tax. Leave it empty if you get the whole fare.',
-    placeholder: 'None',
     perDay: (amount) => `${amount} a day`,
     withheld: (percent) => `${percent}% withheld`,
     saved: 'Costs saved',

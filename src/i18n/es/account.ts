@@ -3,7 +3,7 @@ export const account = {
   accountAndBackup: 'Cuenta y respaldo',
   failures: {
     unreachable: 'No hay conexión. Revisa tu internet e intenta de nuevo.',
-    unauthorized: 'Se cerró tu cuenta en este teléfono. Vuelve a entrar.',
+    unauthorized: 'Se cerró tu sesión en este teléfono. Vuelve a entrar.',
     codeIncorrect: 'Ese no es el código. Revisa el último correo que te mandamos.',
     codeExpired: 'Ese código ya no sirve. Pide otro.',
     rateLimited: 'Fueron muchos intentos. Espera unos minutos.',
@@ -20,7 +20,7 @@ export const account = {
     browserUnavailable: 'No se pudo abrir el navegador. Instala o activa uno e intenta de nuevo.',
     storageFailed: 'No se pudo completar. Revisa que tu teléfono tenga espacio e intenta de nuevo.',
   },
-  serverFailure: 'El servicio no respondió bien. Intenta en unos minutos.',
+  serverFailure: 'Algo falló de nuestro lado. Intenta en unos minutos.',
   signIn: {
     title: 'Entrar con tu correo',
     benefit: 'Para respaldar tus datos y suscribirte',
@@ -44,12 +44,11 @@ export const account = {
     noBackupMessage: 'Configura Rinde desde cero, o entra con el correo que usabas antes.',
   },
   signOut: {
-    title: 'Salir de la cuenta',
-    question: '¿Salir de tu cuenta?',
-    message:
-      'Tus datos se quedan en este teléfono, pero dejan de respaldarse. Salir no cancela tu suscripción.',
-    done: 'Saliste de tu cuenta',
-    revoked: 'Se cerró tu cuenta en este teléfono',
+    title: 'Cerrar sesión',
+    question: '¿Cerrar tu sesión?',
+    message: 'Tus datos se quedan en este teléfono, pero dejan de respaldarse. Tu suscripción no se cancela.',
+    done: 'Cerraste tu sesión',
+    revoked: 'Se cerró tu sesión en este teléfono',
     revokedMessage: 'Tus datos siguen aquí. Vuelve a entrar para respaldarlos.',
   },
   paywall: {
@@ -71,7 +70,7 @@ export const account = {
     trial: (used: number, total: number) => `Prueba gratis: ${used} de ${total} días usados`,
     trialEnded: 'Tu prueba gratis terminó',
     expired: 'Vencida',
-    renews: (date: string) => `Activa. Se renueva el ${date}`,
+    paidUntil: (date: string) => `Activa. Pagada hasta el ${date}`,
     cancelled: (date: string) => `Cancelada. Puedes usarla hasta el ${date}`,
     grace: (date: string) => `Sin confirmar. Puedes usarla hasta el ${date}`,
     unconfirmedMessage: 'Conéctate a internet y toca Revisar pago. No pagues otra vez.',

@@ -35,29 +35,30 @@ export const books = {
   expense: {
     editTitle: 'Corregir gasto',
     category: 'Categoría',
-    fuelTile: 'Carga',
+    fuelTile: { MX: 'Gasolina', AR: 'Carga' },
     amount: 'Monto',
     optional: (label: string) => `${label} (opcional)`,
     note: 'Nota',
     date: 'Fecha',
     previousDate: 'Día anterior',
     nextDate: 'Día siguiente',
-    netChange: (before: string, after: string) => `Lo libre del día pasa de ${before} a ${after}`,
-    netUnchanged: (net: string) => `Lo libre del día se queda en ${net}`,
+    netChange: (before: string, after: string) => `Tu ganancia del día pasa de ${before} a ${after}`,
+    netUnchanged: (net: string) => `Tu ganancia del día se queda en ${net}`,
     isDayFuel: 'Es el combustible de este día',
     receiptUses: {
-      chargeDay: 'Reemplaza el estimado por km',
-      recordOnly: 'Solo se anota: el día va por km',
+      chargeDay: 'Se descuenta en vez del estimado',
+      recordOnly: 'Solo se anota, no se descuenta',
     },
     mismatches: {
       severalDayTank: {
         title: '¿Es un tanque para varios días?',
-        message: 'Es mucho más de lo que gasta este día. Si solo lo anotas, cada día paga sus propios km.',
+        message:
+          'Es mucho más de lo que gastaste en el día. Si solo lo anotas, cada día paga sus propios km.',
       },
       smallTopUp: {
-        title: '¿Fue solo una carga chica?',
+        title: '¿Solo le echaste un poco?',
         message:
-          'No alcanza para este día: tu ganancia se vería inflada. Si solo la anotas, se cuenta por km.',
+          'No alcanza para este día: tu ganancia se vería inflada. Si solo lo anotas, se cuenta por km.',
       },
       noDriving: {
         title: '¿Lo vas a gastar en otros días?',

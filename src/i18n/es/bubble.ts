@@ -18,7 +18,7 @@ export const bubble = {
     fare: 'Tarifa',
     withheld: 'Retención',
     fuel: (distance: string) => `Combustible, ${distance}`,
-    duration: 'Tiempo con recogida',
+    duration: 'Tiempo total',
     requiredPerHour: 'Necesitas por hora',
   },
   speech: (verdict: string, netPesos: number, perHourPesos: number) =>

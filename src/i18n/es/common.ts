@@ -17,7 +17,6 @@ export const common = {
   back: 'Atrás',
   cancel: 'Cancelar',
   continue: 'Continuar',
-  delete: 'Borrar',
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',

@@ -32,6 +32,7 @@ export const fuel = {
     unavailableAdvice: 'Revisa tu conexión o escribe el precio abajo.',
     empty: (distance: string) => `No hay precios a menos de ${distance}`,
     emptyAdvice: 'Prueba con otra ciudad o escribe lo que pagas.',
+    instruction: 'Toca un precio para usarlo.',
     typicalPrice: 'Precio típico de la zona',
     typicalPriceBasis: (stationCount: number) => `Entre las ${stationCount} más cercanas`,
     order: 'Ordenar',

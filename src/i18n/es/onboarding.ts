@@ -4,7 +4,7 @@ export const onboarding = {
     headline: { title: 'Lo que de verdad te queda', message: 'Para quien maneja Uber o DiDi.' },
     verdict: {
       title: 'Mira si el viaje conviene',
-      message: 'Verde o rojo, ya sin el combustible.',
+      message: 'Verde o rojo, ya restando la gasolina.',
     },
     goal: { title: 'Llega a tu meta', message: 'Siempre sabes cuánto te falta.' },
     books: { title: 'Cuentas claras', message: 'Tu ganancia real al final del día.' },

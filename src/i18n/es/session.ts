@@ -5,12 +5,12 @@ export const session = {
   stop: 'Terminar',
   openSettings: 'Abrir ajustes',
   states: { capturing: 'Turno en curso: leyendo ofertas', paused: 'En pausa: no se leen ofertas' },
-  started: 'Listo. Ya puedes abrir Uber o DiDi.',
+  started: 'Listo. Abre Uber o DiDi.',
   captureRefused: 'Sin permiso para ver la pantalla, Rinde no puede leer ofertas.',
   captureFailed: 'No se pudo leer la pantalla. Cierra otras apps que la graben e intenta de nuevo.',
   stopped: {
     title: 'Turno terminado',
-    message: (date: string) => `¿Ya acabaste? Cierra el ${date} para ver cuánto te quedó.`,
+    message: (date: string) => `¿Ya acabaste? Cierra tu día (${date}) para ver cuánto te quedó.`,
     notNow: 'Ahora no',
   },
   overlay: {

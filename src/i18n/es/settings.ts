@@ -14,7 +14,6 @@ export const settings = {
     minNetPerHourHint: 'Sigue valiendo cuando ya cumpliste tu meta.',
     minNetPerKm: 'Mínimo libre por km',
     minNet: 'Mínimo libre por viaje',
-    placeholder: 'Sin mínimo',
     perTrip: (amount: string) => `${amount}/viaje`,
     saved: 'Mínimos guardados',
   },
@@ -27,7 +26,6 @@ export const settings = {
     withheldPercent: 'Retención de las plataformas',
     withheldPercentHint:
       'Lo que te quitan de la tarifa ofrecida, como impuestos. Déjalo vacío si la recibes completa.',
-    placeholder: 'Nada',
     perDay: (amount: string) => `${amount} al día`,
     withheld: (percent: string) => `${percent}% de retención`,
     saved: 'Costos guardados',

@@ -5,15 +5,13 @@ import type { Localization } from '../../i18n/localization';
 import type { BackupStatus } from '../../services/backup/backup';
 import type { BackupFailure } from '../../services/backup/sync-context';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 export function describeFailure(failure: BackupFailure, { messages }: Localization): string {
   const specificMessages: Partial<Record<BackupFailure, string>> = messages.account.failures;
   return specificMessages[failure] ?? messages.account.serverFailure;
 }
 
 export function describeDay(epochMs: number, { formatDate }: Localization): string {
-  return formatDate(toLocalDate(epochMs), 'withYear').replaceAll(' ', NO_BREAK_SPACE);
+  return formatDate(toLocalDate(epochMs), 'withYear');
 }
 
 export function describeInstant(epochMs: number, localization: Localization): string {
@@ -26,7 +24,7 @@ export function describeSubscription(entitlement: Entitlement, localization: Loc
   if (expiresAt !== null) {
     const day = describeDay(expiresAt, localization);
     if (subscriptionState === 'grace') return subscription.grace(day);
-    return willRenew ? subscription.renews(day) : subscription.cancelled(day);
+    return willRenew ? subscription.paidUntil(day) : subscription.cancelled(day);
   }
   if (paymentState === 'paymentInProcess' || paymentState === 'paymentRejected')
     return subscription[paymentState];

@@ -11,7 +11,10 @@ const MIN_FOUR_COLUMN_WIDTH = 320;
 
 export function CategoryField({ form }: { form: ExpenseForm }) {
   const { messages, country } = useLocalization();
-  const labels = { ...messages.common.expenseCategories[country], fuel: messages.books.expense.fuelTile };
+  const labels = {
+    ...messages.common.expenseCategories[country],
+    fuel: messages.books.expense.fuelTile[country],
+  };
   const { width, fontScale } = useWindowDimensions();
   const { field } = useController({ control: form.control, name: 'category' });
 

@@ -1,7 +1,13 @@
+import { daysInWeek } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
+import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { shiftDate } from '../../domain/local-date';
 import { FieldError } from '../../ui/field-error';
+import { IconButton } from '../../ui/icon-button';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -12,21 +18,32 @@ import type { ExpenseForm } from './use-expense-form';
 export function DateField({ form }: { form: ExpenseForm }) {
   const { messages, formatDateTitle } = useLocalization();
   const labels = messages.books.expense;
+  const { previous, next } = messages.history;
   const { expenses } = useServices();
   const { field, fieldState } = useController({ control: form.control, name: 'date' });
+  const laterDayCount = differenceInCalendarDays(parseISO(expenses.getLatestDate()), parseISO(field.value));
+  const hasLaterDate = laterDayCount > 0;
   const createStepAction = (label: string, dayCount: number) => ({
     label,
-    onPress: () => field.onChange(shiftDate(field.value, dayCount)),
+    onPress: () => field.onChange(shiftDate(field.value, Math.min(dayCount, laterDayCount))),
   });
 
   return (
     <View role="group" aria-label={labels.date} style={styles.field}>
       <Text variant="strong">{labels.date}</Text>
-      <Stepper
-        value={formatDateTitle(field.value, 'long')}
-        previousAction={createStepAction(labels.previousDate, -1)}
-        nextAction={field.value < expenses.getLatestDate() ? createStepAction(labels.nextDate, 1) : null}
-      />
+      <View style={styles.row}>
+        <IconButton {...createStepAction(previous.week, -daysInWeek)} icon={ChevronsLeft} tone="action" />
+        <View style={styles.stepper}>
+          <Stepper
+            value={formatDateTitle(field.value, 'weekday')}
+            previousAction={createStepAction(labels.previousDate, -1)}
+            nextAction={hasLaterDate ? createStepAction(labels.nextDate, 1) : null}
+          />
+        </View>
+        {hasLaterDate && (
+          <IconButton {...createStepAction(next.week, daysInWeek)} icon={ChevronsRight} tone="action" />
+        )}
+      </View>
       {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
     </View>
   );
@@ -34,4 +51,6 @@ export function DateField({ form }: { form: ExpenseForm }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stepper: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import type { Centavos } from '../../domain/money';
 import type { ScreenProps } from '../navigation/routes';
+import { useStepLabel } from '../onboarding/onboarding-step';
 import { DiscardGuard } from '../shared/discard-guard';
+import { joinDetails } from '../shared/join-details';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
@@ -19,6 +21,8 @@ export function FuelPriceScreen({ navigation, route }: ScreenProps<'FuelPrice'>)
   const runWrite = useWrite();
   const currentPrice = useServiceData((services) => services.settings.findFuelPrice(fuelType), [fuelType]);
   const form = useParsedForm({ price: parsers.fuelPrice }, { price: '' });
+  const stepLabel = useStepLabel('fuelPrice');
+  const fuelName = messages.common.fuelTypes[country][fuelType];
 
   function savePrice(price: Centavos, write: () => void): void {
     if (runWrite(write, messages.fuel.saved(formatMoney(price)))) navigation.goBack();
@@ -31,7 +35,7 @@ export function FuelPriceScreen({ navigation, route }: ScreenProps<'FuelPrice'>)
   return (
     <Screen
       title={messages.fuel.title}
-      subtitle={messages.common.fuelTypes[country][fuelType]}
+      subtitle={joinDetails([!settings.isOnboarded() && stepLabel, fuelName])}
       footer={<ManualPriceForm fuelType={fuelType} form={form} onSubmit={saveManualPrice} />}
     >
       {currentPrice && <CurrentPricePanel price={currentPrice} />}

@@ -4,6 +4,7 @@ import { Button } from '../../ui/button';
 import { FormField } from '../shared/form-field';
 import { useLocalization } from '../shared/use-localization';
 import type { ParsedForm } from '../shared/use-parsed-form';
+import { useServiceData } from '../shared/use-service-data';
 
 interface ManualPriceFormProps {
   fuelType: FuelType;
@@ -11,9 +12,10 @@ interface ManualPriceFormProps {
   onSubmit(): void;
 }
 
-/** The button appears with the first digit, so that until then the station list has its room. */
+/** Below a station list, which needs the room, the button appears only with the first digit. */
 export function ManualPriceForm({ fuelType, form, onSubmit }: ManualPriceFormProps) {
   const { common, fuel } = useLocalization().messages;
+  const hasArea = useServiceData(({ stations }) => stations.findArea() !== null, []);
   return (
     <>
       <FormField
@@ -24,7 +26,7 @@ export function ManualPriceForm({ fuelType, form, onSubmit }: ManualPriceFormPro
         prefix="$"
         onSubmitEditing={onSubmit}
       />
-      {form.isDirty && <Button label={common.save} onPress={onSubmit} />}
+      {(form.isDirty || !hasArea) && <Button label={common.save} onPress={onSubmit} />}
     </>
   );
 }

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Search from 'lucide-react-native/icons/search';
 import { Button } from '../../ui/button';
 import { CautionNotice } from '../../ui/caution-notice';
 import { Columns } from '../../ui/columns';
@@ -45,12 +43,11 @@ export function StationFinder(props: PriceChoiceProps) {
       <Columns>
         <Button
           variant="secondary"
-          icon={LocateFixed}
           label={areaMessages.nearMe}
           isBusy={location.isPending}
           onPress={location.mutate}
         />
-        <Button variant="secondary" icon={Search} label={areaMessages.pickCity} onPress={pickCity} />
+        <Button variant="secondary" label={areaMessages.pickCity} onPress={pickCity} />
       </Columns>
       {location.data && (
         <CautionNotice title={areaMessages.failures[location.data]} message={areaMessages.failureAdvice} />

@@ -12,6 +12,7 @@ import {
 import type { StationList } from '../../services/stations/stations';
 import { ListRow } from '../../ui/list-row';
 import { SingleChoice } from '../../ui/single-choice';
+import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { joinDetails } from '../shared/join-details';
 import { useLocalization } from '../shared/use-localization';
@@ -28,6 +29,7 @@ export function StationRows(props: RowProps) {
   const orderOptions = STATION_ORDERS.map((value) => ({ value, label: listMessages.orders[value] }));
   return (
     <View>
+      {!props.currentPrice && <Text>{listMessages.instruction}</Text>}
       <TypicalPriceRow {...props} />
       <View style={styles.order}>
         <SingleChoice

@@ -30,11 +30,7 @@ export function DrivingCostsScreen({ navigation }: ScreenProps<'DrivingCosts'>) 
     if (runWrite(() => plans.saveDrivingCosts(costs), labels.saved)) navigation.goBack();
   });
 
-  const fieldProps = {
-    control: form.control,
-    inputMode: 'decimal',
-    placeholder: labels.placeholder,
-  } as const;
+  const fieldProps = { control: form.control, inputMode: 'decimal', placeholder: '0' } as const;
   return (
     <Screen title={labels.title} footer={<Button label={messages.common.save} onPress={saveCosts} />}>
       <Text tone="secondary">{labels.introduction}</Text>

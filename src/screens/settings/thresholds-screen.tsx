@@ -29,12 +29,7 @@ export function ThresholdsScreen({ navigation }: ScreenProps<'Thresholds'>) {
     if (savePreferences({ thresholds }, labels.saved)) navigation.goBack();
   });
 
-  const fieldProps = {
-    control: form.control,
-    inputMode: 'decimal',
-    prefix: '$',
-    placeholder: labels.placeholder,
-  } as const;
+  const fieldProps = { control: form.control, inputMode: 'decimal', prefix: '$', placeholder: '0' } as const;
   return (
     <Screen title={labels.title} footer={<Button label={messages.common.save} onPress={saveThresholds} />}>
       <Text tone="secondary">{labels.introduction}</Text>

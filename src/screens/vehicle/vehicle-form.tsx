@@ -11,14 +11,18 @@ import { useServiceData } from '../shared/use-service-data';
 export function useVehicleForm(type: VehicleType) {
   const { country, parsers, formatFieldValue } = useLocalization();
   const vehicle = useServiceData(({ settings }) => settings.findVehicle(type), [type]);
-  return useParsedForm(
+  const form = useParsedForm(
     { kmPerLitre: parsers.kmPerLitre, fuelType: succeed<FuelType> },
     {
       kmPerLitre: vehicle ? formatFieldValue(vehicle.kmPerLitre) : '',
       // After a change of country, the stored fuel may not be sold there.
-      fuelType: COUNTRIES[country].fuelTypes.find((fuelType) => fuelType === vehicle?.fuelType) ?? 'regular',
+      fuelType: COUNTRIES[country].fuelTypes.find((value) => value === vehicle?.fuelType) ?? 'regular',
     },
   );
+  // The onboarding step stays mounted after it saves.
+  const { kmPerLitre, fuelType } = form.values;
+  const isSaved = vehicle?.kmPerLitre === kmPerLitre && vehicle?.fuelType === fuelType;
+  return { ...form, isDirty: form.isDirty && !isSaved };
 }
 
 interface VehicleFieldsProps {

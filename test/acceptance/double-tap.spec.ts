@@ -1,0 +1,38 @@
+import { startCapturingApp, takeOffer } from '../support/driver';
+import { getRow, selectOption } from './support/books-flows';
+import { expectFigure } from './support/figures';
+import { test as baseTest, expect } from './support/fixture';
+import { fillField } from './support/flows';
+import type { Drive } from './support/open-test-drive';
+
+/** The form lies two screens deep, with its Save button over the trip's Delete button. */
+const test = baseTest.extend<{ tipFormDrive: Drive }>({
+  async tipFormDrive({ openDrive }, use) {
+    const seed = await startCapturingApp();
+    takeOffer(seed);
+    seed.session.stopSession();
+    const drive = await openDrive({ seed, language: 'en' });
+    await getRow(drive, '$100 trip').click();
+    await selectOption(drive, 'Other');
+    await fillField(drive, 'Tip', 15);
+    await use(drive);
+  },
+});
+
+test('two presses on Save before the screen has gone close only that screen', async ({
+  tipFormDrive: drive,
+}) => {
+  await getRow(drive, 'Save').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+
+  await expectFigure(drive, 'Net after fuel', '$91');
+});
+
+test('the second tap on Save presses nothing on the screen underneath', async ({ tipFormDrive: drive }) => {
+  await getRow(drive, 'Save').dblclick({ delay: 40 });
+
+  await expect(drive.app.getByRole('status')).toHaveText('Trip saved');
+  await expectFigure(drive, 'Net after fuel', '$91');
+});

@@ -17,7 +17,6 @@ export const bubble: Messages['bubble'] = {
     butCompletesGoal: (reason) => `${reason}, but it would complete your goal`,
   },
   breakdown: {
-    fare: 'Fare',
     withheld: 'Withheld',
     fuel: (distance) => `Fuel, ${distance}`,
     duration: 'Time with pickup',

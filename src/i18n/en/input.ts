@@ -3,7 +3,7 @@ import type { Messages } from '../es';
 export const input: Messages['input'] = {
   errors: {
     required: 'This is required',
-    notANumber: 'Type a number only, and check its points and commas',
+    notANumber: (integer, decimal) => `Type a number, such as ${integer} or ${decimal}`,
     tooManyDecimals: (maxDecimals) =>
       maxDecimals === 0 ? 'Type a whole number' : `Use at most ${maxDecimals} decimals`,
     outOfRange: (min, max) => `Must be between ${min} and ${max}`,

@@ -15,7 +15,6 @@ export const bubble = {
     butCompletesGoal: (reason: string) => `${reason}, pero cumplirías tu meta`,
   },
   breakdown: {
-    fare: 'Tarifa',
     withheld: 'Retención',
     fuel: (distance: string) => `Combustible, ${distance}`,
     duration: 'Tiempo total',

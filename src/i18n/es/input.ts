@@ -1,7 +1,7 @@
 export const input = {
   errors: {
     required: 'Falta este dato',
-    notANumber: 'Escribe solo un número y revisa los puntos y las comas',
+    notANumber: (integer: string, decimal: string) => `Escribe un número, como ${integer} o ${decimal}`,
     tooManyDecimals: (maxDecimals: number): string =>
       maxDecimals === 0 ? 'Escríbelo sin decimales' : `Usa máximo ${maxDecimals} decimales`,
     outOfRange: (min: string, max: string) => `Debe estar entre ${min} y ${max}`,

@@ -31,7 +31,7 @@ test('two presses on Save before the screen has gone close only that screen', as
 });
 
 test('the second tap on Save presses nothing on the screen underneath', async ({ tipFormDrive: drive }) => {
-  await getRow(drive, 'Save').dblclick({ delay: 40 });
+  await getRow(drive, 'Save').dblclick();
 
   await expect(drive.app.getByRole('status')).toHaveText('Trip saved');
   await expectFigure(drive, 'Net after fuel', '$91');

@@ -78,9 +78,8 @@ test('an expense moves to an earlier date, and never to a future one', async ({ 
   addExpense(seed, 'wash', 80);
   const drive = await openDrive({ seed, language: 'en' });
   await getRow(drive, 'Wash').click();
-  await expect(drive.app.getByRole('group', { name: 'Date' }).getByRole('button')).toHaveAccessibleName(
-    'Previous day',
-  );
+  await expect(getRow(drive, 'Previous day')).toBeVisible();
+  await expect(getRow(drive, 'Next')).toHaveCount(0);
 
   await tapButton(drive, 'Previous day');
   await tapButton(drive, 'Save');

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 import { drawCard } from '../../dev/cards/draw-card';
 import { HOST_PATHS } from '../../dev/host/protocol';
@@ -13,6 +12,7 @@ import {
   tapBubbleButton,
   tapButton,
 } from './support/flows';
+import { listAxeViolations } from './support/list-axe-violations';
 import type { Drive } from './support/open-test-drive';
 
 const test = baseTest.extend<{ idleDrive: Drive; capturingDrive: Drive }>({
@@ -175,7 +175,7 @@ test('axe finds nothing in the panel and the bubble', async ({ capturingDrive: d
   await drive.showSampleCard('good');
   await expect(drive.bubble).toContainText('Conviene');
 
-  const { violations } = await new AxeBuilder({ page: drive.page }).exclude('iframe').analyze();
+  const violations = await listAxeViolations(drive.page.locator('body'));
 
   expect(violations).toEqual([]);
 });

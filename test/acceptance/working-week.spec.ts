@@ -3,11 +3,11 @@ import { startApp } from '../support/app';
 import { completeOnboarding } from '../support/driver';
 import { parseCsv, sumColumn } from '../support/parse-csv';
 import {
-  dismissToastAndGoBack,
   exportCsv,
   fillNewExpense,
   fillNewTrip,
   getRow,
+  goBack,
   openTab,
   selectOption,
 } from './support/books-flows';
@@ -123,10 +123,10 @@ async function correctTuesday(drive: Drive) {
   await getRow(drive, 'Cancellation fee').click();
   await fillField(drive, 'Cancellation fee', 25);
   await tapButton(drive, 'Save');
-  await dismissToastAndGoBack(drive);
+  await goBack(drive);
   await openTrip(drive, '$150');
   await selectOption(drive, '$20');
-  await dismissToastAndGoBack(drive);
+  await goBack(drive);
 
   await expectFigure(drive, 'Net so far', '$551');
   await stopSession(drive);
@@ -143,7 +143,7 @@ async function driveWednesday(drive: Drive) {
   await selectOption(drive, 'Other');
   await fillField(drive, 'Tip', '35,5');
   await tapButton(drive, 'Save');
-  await dismissToastAndGoBack(drive);
+  await goBack(drive);
 
   await fillNewExpense(drive, 'Fuel', '50');
   // Tuesday's answer is remembered.

@@ -10,11 +10,7 @@ export const getRow = ({ app }: Drive, name: string) => app.getByRole('button', 
 export const selectOption = ({ app }: Drive, name: string) =>
   app.getByRole('radio', { name, exact: true }).click();
 
-/** The toast covers the back button. */
-export async function dismissToastAndGoBack(drive: Drive): Promise<void> {
-  await drive.app.getByRole('status').click();
-  await tapButton(drive, drive.messages.common.back);
-}
+export const goBack = (drive: Drive) => tapButton(drive, drive.messages.common.back);
 
 /** Leaves the form open. */
 export async function fillNewExpense(drive: Drive, categoryLabel: string, amount: string): Promise<void> {
@@ -24,7 +20,10 @@ export async function fillNewExpense(drive: Drive, categoryLabel: string, amount
 }
 
 /** Leaves the form open. */
-export async function fillNewTrip(drive: Drive, trip: { fare: number; km: number; minutes: number }) {
+export async function fillNewTrip(
+  drive: Drive,
+  trip: { fare: number | string; km: number; minutes: number },
+) {
   const labels = drive.messages.books.trip;
   await tapButton(drive, drive.messages.common.addTrip);
   await fillField(drive, labels.fare, trip.fare);

@@ -36,7 +36,7 @@ class ReaderHost {
             "showOffer" -> pipeline?.showOffer(command)
             "showUnreadable" -> pipeline?.showUnreadable()
             "showSaveResult" -> pipeline?.showSaveResult(command.getString("offerId"), command.getBoolean("isSaved"))
-            "readFrame" -> pipeline?.onLinesRecognized(decodeLines(fields))
+            "readFrame" -> pipeline?.onLinesRecognized(decodeLines(fields), maskedBoxes = emptyList())
             "setScreenBlack" -> pipeline?.onScreenVisibilityChange(canSee = !command.getBoolean("isBlack"))
             "setAppCoversScreen" -> capture.onAppCoversScreen(command.getBoolean("isCovering"))
             "lockScreen" -> pipeline?.pause()

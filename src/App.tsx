@@ -22,7 +22,7 @@ interface AppProps {
 export function App({ launcher, Chart }: AppProps) {
   const areFontsReady = useAppFonts();
   const [launchResult, setLaunchResult] = useState(launcher.getResult);
-  const [canGoBack, setCanGoBack] = useState(false);
+  const [stackIndex, setStackIndex] = useState(0);
   const colors = useSystemColors();
   if (!areFontsReady) return null;
 
@@ -36,7 +36,7 @@ export function App({ launcher, Chart }: AppProps) {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <ServicesProvider services={launchResult.value}>
                 <ChartContext value={Chart}>
-                  <RootNavigator onCanGoBackChange={setCanGoBack} />
+                  <RootNavigator onStackIndexChange={setStackIndex} />
                 </ChartContext>
               </ServicesProvider>
             </ErrorBoundary>
@@ -48,7 +48,7 @@ export function App({ launcher, Chart }: AppProps) {
             />
           )}
         </LocalizationContext>
-        <ToastHost isBesideBackButton={canGoBack} />
+        <ToastHost stackIndex={stackIndex} />
       </ColorsContext>
     </SafeAreaProvider>
   );

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -27,8 +28,17 @@ export function showErrorToast(message: string): void {
 }
 
 /** Toasts cover the title, which keeps them clear of the main figure, the main action and the keyboard. */
-export function ToastHost({ isBesideBackButton }: { isBesideBackButton: boolean }) {
+export function ToastHost({ stackIndex }: { stackIndex: number }) {
   const insets = useSafeAreaInsets();
+  const isBesideBackButton = stackIndex > 0;
+  const previousStackIndex = useRef(stackIndex);
+
+  useEffect(() => {
+    // A toast follows a screen that closes, but must not hide the title of one that opens.
+    if (stackIndex > previousStackIndex.current) Toast.hide();
+    previousStackIndex.current = stackIndex;
+  }, [stackIndex]);
+
   const renderBar = (params: ToastParams) => (
     <ToastBar {...params} marginLeft={isBesideBackButton ? sizes.minTarget : spacing.sm} />
   );
@@ -87,6 +97,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: darkColors.surface,
   },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   message: { flex: 1 },
 });

@@ -34,10 +34,10 @@ import { useNavigationTheme } from './use-navigation-theme';
 const Stack = createNativeStackNavigator<StackParamList>();
 
 interface RootNavigatorProps {
-  onCanGoBackChange(canGoBack: boolean): void;
+  onStackIndexChange(index: number): void;
 }
 
-export const RootNavigator = memo(function RootNavigator({ onCanGoBackChange }: RootNavigatorProps) {
+export const RootNavigator = memo(function RootNavigator({ onStackIndexChange }: RootNavigatorProps) {
   const { changes, settings } = useServices();
   const isOnboarded = useSyncExternalStore(changes.subscribe, settings.isOnboarded);
   // A change of country clears only the fuel prices, so a driver who has a vehicle skips the introduction.
@@ -49,10 +49,8 @@ export const RootNavigator = memo(function RootNavigator({ onCanGoBackChange }: 
       key={String(isOnboarded)}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}
-      onReady={() => onCanGoBackChange(false)}
-      onStateChange={(state) =>
-        startTransition(() => onCanGoBackChange(state !== undefined && state.index > 0))
-      }
+      onReady={() => onStackIndexChange(0)}
+      onStateChange={(state) => startTransition(() => onStackIndexChange(state?.index ?? 0))}
     >
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Tabs' : onboardingRouteName}

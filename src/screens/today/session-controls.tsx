@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { useCaptureRequest } from '../session-start/use-capture-request';
@@ -43,21 +41,11 @@ export function SessionControls({ onStopped }: { onStopped(): void }) {
       <SessionStateLine state={state} />
       <Columns>
         {state === 'paused' ? (
-          <Button
-            icon={CirclePlay}
-            label={text.resume}
-            isBusy={captureRequest.isPending}
-            onPress={resumeSession}
-          />
+          <Button label={text.resume} isBusy={captureRequest.isPending} onPress={resumeSession} />
         ) : (
-          <Button
-            icon={CirclePause}
-            label={text.pause}
-            variant="secondary"
-            onPress={() => runWrite(session.pauseSession)}
-          />
+          <Button label={text.pause} variant="secondary" onPress={() => runWrite(session.pauseSession)} />
         )}
-        <Button icon={CircleStop} label={text.stop} variant="secondary" onPress={stopSession} />
+        <Button label={text.stop} variant="secondary" onPress={stopSession} />
       </Columns>
     </>
   );

@@ -62,11 +62,11 @@ export function createOfferContent(judgedOffer: JudgedOffer, localization: Local
   };
 }
 
+/** Continues from the fare, which the bubble always shows. */
 function createBreakdown({ offer, requiredRate }: Judgement, localization: Localization): BreakdownRow[] {
   const { formatMoney, formatDeduction, formatDistance, formatDuration } = localization;
   const labels = localization.messages.bubble.breakdown;
   return [
-    { label: labels.fare, value: formatMoney(offer.fare) },
     ...(offer.withheld > 0 ? [{ label: labels.withheld, value: formatDeduction(offer.withheld) }] : []),
     { label: labels.fuel(formatDistance(offer.distanceMetres)), value: formatDeduction(offer.fuelCost) },
     { label: labels.duration, value: formatDuration(offer.durationMin * MS_PER_MINUTE) },

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useRef } from 'react';
+import { startTransition, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -17,13 +17,16 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
 export function showSuccessToast(message: string, action?: Action): void {
-  const visibilityTime = action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'success', text1: message, visibilityTime, props: { action } });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast('success', message, action);
 }
 
 export function showErrorToast(message: string): void {
-  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_DURATION_MS });
+  showToast('error', message);
+}
+
+function showToast(type: 'success' | 'error', message: string, action?: Action): void {
+  const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  startTransition(() => Toast.show({ type, text1: message, visibilityTime, props: { action } }));
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -30,10 +30,10 @@ export function createInputParsers(countryCode: CountryCode) {
   const country = COUNTRIES[countryCode];
 
   function createNumberParser(syntax: NumberSyntax, range: NumberRange): InputParser<number> {
+    const limits = type.number.atLeast(range.min).atMost(range.max);
     return (text) => {
       const parsed = parseNumber(text, syntax, country);
       if (!parsed.ok) return parsed;
-      const limits = type.number.atLeast(range.min).atMost(range.max);
       return limits.allows(parsed.value) ? parsed : fail({ code: 'outOfRange', range });
     };
   }

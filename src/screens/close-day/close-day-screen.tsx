@@ -27,7 +27,6 @@ export function CloseDayScreen({ navigation, route }: ScreenProps<'CloseDay'>) {
   const runWrite = useWrite();
   const form = useActualsForm(date);
   const recordedTotals = useClosedDayPreview(date, NO_ACTUALS).totals;
-  const closedDay = useClosedDayPreview(date, { ...NO_ACTUALS, ...form.values });
 
   const closeDay = form.handleSubmit((actuals) => {
     if (runWrite(() => session.closeDay(date, actuals))) navigation.popTo('Day', { date });
@@ -59,10 +58,19 @@ export function CloseDayScreen({ navigation, route }: ScreenProps<'CloseDay'>) {
         inputMode="decimal"
         suffix="km"
       />
-      <DayBreakdown day={closedDay} />
-      <NetRates {...closedDay.totals} />
+      <ClosedDayPreview date={date} actuals={{ ...NO_ACTUALS, ...form.values }} />
       <DiscardGuard form={form} />
     </Screen>
+  );
+}
+
+function ClosedDayPreview({ date, actuals }: { date: LocalDate; actuals: DayActuals }) {
+  const day = useClosedDayPreview(date, actuals);
+  return (
+    <>
+      <DayBreakdown day={day} />
+      <NetRates {...day.totals} />
+    </>
   );
 }
 

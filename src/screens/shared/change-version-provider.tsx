@@ -11,7 +11,7 @@ export function ChangeVersionProvider({ children }: { children: ReactNode }) {
 
   useFocusEffect(
     useCallback(() => {
-      // A transition, so that reading again never delays the navigation or toast that answers a tap.
+      // A transition, so that reading again never delays the navigation that answers a tap.
       const updateVersion = () => startTransition(() => setVersion(changes.getVersion()));
       updateVersion();
       return changes.subscribe(updateVersion);

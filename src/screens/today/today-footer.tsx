@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { Day } from '../../domain/day';
 import type { LocalDate } from '../../domain/local-date';
 import { Button } from '../../ui/button';
@@ -30,7 +30,9 @@ export function TodayFooter({ day: { date, plan } }: { day: Day }) {
           onPress={() => navigate('PlanDay', { date: days.getCurrentDate() })}
         />
       )}
-      {plan && plan.closedAt === null && <SessionControls onStopped={() => setStoppedDate(date)} />}
+      {plan && plan.closedAt === null && (
+        <SessionControls onStopped={() => startTransition(() => setStoppedDate(date))} />
+      )}
       {plan && plan.closedAt !== null && <ClosedDayControls plan={plan} />}
       {stoppedDate && (
         <ConfirmDialog

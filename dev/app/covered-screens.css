@@ -1,8 +1,8 @@
 /*
- * On the web, the stack navigator hides a covered screen with an inline `display: none`, so FlashList measures
+ * On the web, a navigator hides a covered screen with an inline `display: none`, so FlashList measures
  * its rows at 0 px. Android keeps their layout.
  */
-[aria-hidden="true"][style*="display: none"] {
+#root div[style*="display: none"] {
   /* biome-ignore lint/complexity/noImportantStyles: overrides an inline style */
   display: flex !important;
   content-visibility: hidden;

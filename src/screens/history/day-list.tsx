@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPeriodRange, type LocalDate } from '../../domain/local-date';
-import { listContentStyle } from '../../ui/screen-layout';
+import { screenListProps } from '../../ui/screen-list-props';
 import { SectionHeading } from '../../ui/section-heading';
 import { spacing } from '../../ui/tokens';
 import { useLocalization } from '../shared/use-localization';
@@ -41,9 +41,7 @@ export function DayList({ dates, onEndReached, children }: DayListProps) {
       renderItem={renderDate}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      // Anchoring on a row would scroll the header whenever its height changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={listContentStyle}
+      {...screenListProps}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
     />
   );

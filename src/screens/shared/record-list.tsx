@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../domain/day';
 import type { Expense } from '../../domain/expense';
 import type { Trip } from '../../domain/trip';
-import { listContentStyle } from '../../ui/screen-layout';
+import { screenListProps } from '../../ui/screen-list-props';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -32,9 +32,7 @@ export function RecordList({ day, emptyMessage, children }: RecordListProps) {
       data={records}
       keyExtractor={(record) => record.id}
       renderItem={renderRecord}
-      contentContainerStyle={listContentStyle}
-      // Anchoring on a row would push a new notice in the header out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...screenListProps}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}

@@ -70,7 +70,7 @@ export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
 /** Starts from the plan for `date`, or else from the latest plan. */
 function usePlanForm(date: LocalDate) {
   const { parsers, formatFieldValue, formatMoneyField } = useLocalization();
-  const plan = useServiceData(({ days, plans }) => days.getDay(date).plan ?? plans.findLatestPlan(), [date]);
+  const plan = useServiceData(({ plans }) => plans.findPlan(date) ?? plans.findLatestPlan(), [date]);
   const preferences = useServiceData(({ settings }) => settings.getPreferences(), []);
   return useParsedForm(
     { goalNet: parsers.goal, plannedHours: parsers.plannedHours, vehicleType: succeed<VehicleType> },

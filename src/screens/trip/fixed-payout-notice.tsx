@@ -7,7 +7,7 @@ import { useServiceData } from '../shared/use-service-data';
 export function FixedPayoutNotice({ date }: { date: LocalDate }) {
   const { messages, formatMoney } = useLocalization();
   const { title, message } = messages.books.trip.fixedPayout;
-  const actualPayout = useServiceData(({ days }) => days.getDay(date).plan?.actualPayout ?? null, [date]);
+  const actualPayout = useServiceData(({ plans }) => plans.findPlan(date)?.actualPayout ?? null, [date]);
   if (actualPayout === null) return null;
   return <CautionNotice title={title(formatMoney(actualPayout))} message={message} />;
 }

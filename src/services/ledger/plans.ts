@@ -83,6 +83,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
   }
 
   return {
+    findPlan: store.plans.findRecord,
     findLatestPlan: store.plans.findLatestRecord,
     getEffectivePlan,
     getFixedCost,

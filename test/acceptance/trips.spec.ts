@@ -86,13 +86,15 @@ test('a trip on a day closed with a real payout says that the payout fixes the t
   await expect(drive.app.getByRole('alert')).toContainText('You closed this day with a payout of $130');
 });
 
-test('undoing a trip while its screen is open says that it no longer exists', async ({ openDrive }) => {
+test('opening a trip withdraws the Undo that would delete it', async ({ openDrive }) => {
   const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
   await fillNewTrip(drive, { fare: 100, km: 12, minutes: 25 });
   await tapButton(drive, 'Save');
+  const undoButton = drive.app.getByRole('button', { name: 'Undo' });
+  await expect(undoButton).toBeVisible();
+
   await getRow(drive, '$100').click();
 
-  await tapButton(drive, 'Undo');
-
-  await expect(drive.app.getByRole('alert')).toContainText('This record no longer exists');
+  // Shorter than the 6 s after which the toast would hide by itself.
+  await expect(undoButton).toBeHidden({ timeout: 4000 });
 });

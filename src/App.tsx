@@ -22,6 +22,7 @@ interface AppProps {
 export function App({ launcher, Chart }: AppProps) {
   const areFontsReady = useAppFonts();
   const [launchResult, setLaunchResult] = useState(launcher.getResult);
+  const [deviceLocalization] = useState(launcher.getDeviceLocalization);
   const [stackIndex, setStackIndex] = useState(0);
   const colors = useSystemColors();
   if (!areFontsReady) return null;
@@ -31,7 +32,7 @@ export function App({ launcher, Chart }: AppProps) {
       <ColorsContext value={colors}>
         <StatusBar style="auto" />
         {/* The failure screens cannot rely on the database, so they follow the phone's language. */}
-        <LocalizationContext value={launcher.getDeviceLocalization()}>
+        <LocalizationContext value={deviceLocalization}>
           {launchResult.ok ? (
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <ServicesProvider services={launchResult.value}>

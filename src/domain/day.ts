@@ -3,7 +3,7 @@ import { type Expense, type ExpenseCategory, isExpenseCharged } from './expense'
 import { estimateFuelCost, type FuelRate } from './fuel';
 import { type GoalProgress, getGoalProgress } from './goal';
 import type { LocalDate } from './local-date';
-import { type Centavos, subtractMoney, sumMoney, ZERO_CENTAVOS } from './money';
+import { type Centavos, roundToCentavos, subtractMoney, sumMoney, ZERO_CENTAVOS } from './money';
 import type { Session } from './session';
 import { deriveTotals, mapCostKinds, sumBy, type Totals } from './totals';
 import { getTripOutcome, type Trip, type TripOutcome } from './trip';
@@ -18,7 +18,7 @@ export interface DayRecords {
   sessions: Session[];
 }
 
-type FuelMethod = 'receipts' | 'actualDistance' | 'tripEstimates';
+export type FuelMethod = 'receipts' | 'actualDistance' | 'tripEstimates';
 
 export interface Day extends DayRecords {
   totals: Totals;
@@ -70,7 +70,7 @@ function calculateDayFuel(
   return { method: 'tripEstimates', cost: sumMoney(outcomes.map((outcome) => outcome.fuelCost)) };
 }
 
-/** Trips from before a change of vehicle or price keep their cost. `fuelRate` prices the remaining distance. */
+/** Trips from before a change of vehicle or price keep their own rate. `fuelRate` prices the remaining distance. */
 function estimateDistanceFuel(
   dayMetres: number,
   fuelRate: FuelRate,
@@ -79,17 +79,17 @@ function estimateDistanceFuel(
   const otherRateTrips = outcomes.filter(
     ({ distanceMetres, fuelCost }) => fuelCost !== estimateFuelCost(distanceMetres, fuelRate),
   );
-  const remainingMetres = Math.max(0, dayMetres - sumBy(otherRateTrips, (trip) => trip.distanceMetres));
-  return sumMoney([
-    ...otherRateTrips.map((trip) => trip.fuelCost),
-    estimateFuelCost(remainingMetres, fuelRate),
-  ]);
+  const otherRateMetres = sumBy(otherRateTrips, (trip) => trip.distanceMetres);
+  const otherRateCost = sumMoney(otherRateTrips.map((trip) => trip.fuelCost));
+  if (dayMetres < otherRateMetres) return roundToCentavos((otherRateCost * dayMetres) / otherRateMetres);
+  return sumMoney([otherRateCost, estimateFuelCost(dayMetres - otherRateMetres, fuelRate)]);
 }
 
 /** A past day that was planned but never driven is not a working day. */
 function getFixedCost({ date, plan, trips, sessions }: DayRecords, currentDate: LocalDate): Centavos {
   if (!plan) return ZERO_CENTAVOS;
-  const wasDriven = trips.length > 0 || sessions.length > 0 || plan.actualPayout !== null;
+  const hasActuals = plan.actualPayout !== null || plan.actualDistanceMetres !== null;
+  const wasDriven = trips.length > 0 || sessions.length > 0 || hasActuals;
   return wasDriven || date >= currentDate ? plan.fixedCost : ZERO_CENTAVOS;
 }
 

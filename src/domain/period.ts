@@ -1,7 +1,7 @@
 import type { Day } from './day';
 import { type DateRange, getPeriodRange, type LocalDate, type PeriodKind, shiftDate } from './local-date';
 import { type Centavos, ZERO_CENTAVOS } from './money';
-import { COST_KINDS, sumTotals, type Totals } from './totals';
+import { COST_KINDS, sumPeriodTotals, type Totals } from './totals';
 
 export const RECENT_DAY_COUNT = 30;
 
@@ -36,7 +36,7 @@ export function summarizePeriod(range: DateRange, days: readonly Day[]): PeriodS
   const recordedNets = days.map(toDailyNet);
   const netsByDate = new Map(recordedNets.map((dailyNet) => [dailyNet.date, dailyNet]));
   return {
-    totals: sumTotals(days.map((day) => day.totals)),
+    totals: sumPeriodTotals(days.map((day) => day.totals)),
     dailyNets: listDates(range).map(
       (date) => netsByDate.get(date) ?? { date, net: ZERO_CENTAVOS, isGoalReached: false },
     ),

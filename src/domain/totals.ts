@@ -49,7 +49,16 @@ export function deriveTotals(totals: AdditiveTotals): Totals {
   };
 }
 
-export function sumTotals(days: readonly Totals[]): Totals {
+/** A day whose only record is its payout has no hours or distance, so its income would inflate the rates. */
+export function sumPeriodTotals(days: readonly Totals[]): Totals {
+  return {
+    ...sumTotals(days),
+    netPerHour: sumTotals(days.filter((day) => day.workedMs > 0 || day.income === 0)).netPerHour,
+    netPerKm: sumTotals(days.filter((day) => day.distanceMetres > 0 || day.income === 0)).netPerKm,
+  };
+}
+
+function sumTotals(days: readonly Totals[]): Totals {
   return deriveTotals({
     tripCount: sumBy(days, (day) => day.tripCount),
     fares: sumMoney(days.map((day) => day.fares)),

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { toPesos } from '../../src/domain/money';
+import { fromPesos, toPesos } from '../../src/domain/money';
 import { getAdjacentPeriod, getRecentRange, listCostShares, summarizePeriod } from '../../src/domain/period';
 import { MS_PER_DAY } from '../../src/domain/units';
 import { addExpense, planDay, startCapturingApp, startPlannedApp, takeOffer } from '../support/driver';
@@ -55,6 +55,25 @@ describe('summarizePeriod', () => {
       { kind: 'rent', fraction: 500 / 524 },
       { kind: 'fuel', fraction: 24 / 524 },
     ]);
+  });
+
+  test('the rates include the costs of a day off', async () => {
+    expect((await summarizeWeek()).totals.netPerHour).toBe(fromPesos(((76 - 500) * 60) / 25));
+  });
+
+  test('the rates omit a payout that has no hours or distance', async () => {
+    const app = await startCapturingApp();
+    takeOffer(app);
+    app.session.stopSession();
+    app.ports.clock.advanceTime(MS_PER_DAY);
+    planDay(app);
+    app.session.closeDay('2027-03-02', { actualPayout: fromPesos(1500), actualDistanceMetres: null });
+
+    expect(summarizePeriod(WEEK, app.days.listDays(WEEK)).totals).toMatchObject({
+      net: fromPesos(1576),
+      netPerHour: fromPesos(182.4),
+      netPerKm: fromPesos(6.33),
+    });
   });
 
   test('a period with only a plan has no best day', () => {

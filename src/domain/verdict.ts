@@ -1,5 +1,6 @@
+import type { FuelMethod } from './day';
 import type { GoalProgress } from './goal';
-import { type Centavos, ZERO_CENTAVOS } from './money';
+import { type Centavos, subtractMoney, ZERO_CENTAVOS } from './money';
 import type { OfferBreakdown } from './offer';
 import { isRateAtLeast, type Rate } from './rate';
 import { METRES_PER_KM, MS_PER_HOUR } from './units';
@@ -36,17 +37,20 @@ export function judgeOffer(
   offer: OfferBreakdown,
   progress: Pick<GoalProgress, 'remaining' | 'requiredRate'>,
   thresholds: Thresholds,
+  fuelMethod: FuelMethod,
 ): Judgement {
   const requiredRate = applyHourlyFloor(progress.requiredRate, thresholds);
   const redReason = findRedReason(offer, requiredRate, thresholds);
   const greenReason = requiredRate.amount > 0 ? 'meetsHourlyRate' : 'goalAlreadyReached';
+  // Under the other methods the day has already been charged for the trip's fuel.
+  const dayNetGain = fuelMethod === 'tripEstimates' ? offer.net : subtractMoney(offer.fare, offer.withheld);
   return {
     offer,
     verdict: redReason ? 'red' : 'green',
     reason: redReason ?? greenReason,
     requiredRate,
     thresholds,
-    completesGoal: progress.remaining > 0 && offer.net >= progress.remaining,
+    completesGoal: progress.remaining > 0 && dayNetGain >= progress.remaining,
   };
 }
 

@@ -22,6 +22,7 @@ function judgeFare({
     offer,
     { remaining: fromPesos(remaining), requiredRate },
     { ...DEFAULT_THRESHOLDS, ...thresholds },
+    'tripEstimates',
   );
 }
 
@@ -80,6 +81,7 @@ test('a profitable offer is green at its own rate and red at one centavo more', 
           offer,
           { remaining: amount, requiredRate: { ...offer.timeRate, amount } },
           DEFAULT_THRESHOLDS,
+          'tripEstimates',
         ).verdict;
       expect([getVerdict(offer.net), getVerdict(offer.net + 1)]).toEqual(['green', 'red']);
     }),

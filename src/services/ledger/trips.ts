@@ -1,3 +1,4 @@
+import type { Day } from '../../domain/day';
 import type { GoalProgress } from '../../domain/goal';
 import type { LocalDate } from '../../domain/local-date';
 import { ZERO_CENTAVOS } from '../../domain/money';
@@ -27,17 +28,12 @@ export interface JudgedOffer extends Judgement {
 }
 
 export function createTripService({ store, clock, device, settings, days, plans }: Dependencies) {
-  function getProgress(date: LocalDate): GoalProgress {
-    const { progress } = days.getDay(date);
-    if (!progress) throw new Error(`No plan exists for date ${date}`);
-    return progress;
-  }
-
   /** Requires a plan for `date`. Stores nothing. */
   function judgeTrip(date: LocalDate, totals: OfferTotals): JudgedOffer {
     const { withheldPercent, thresholds } = settings.getPreferences();
     const offer = calculateOffer(totals, plans.getEffectivePlan(date), withheldPercent);
-    const judgement = judgeOffer(offer, getProgress(date), thresholds);
+    const day = days.getDay(date);
+    const judgement = judgeOffer(offer, getProgress(day), thresholds, day.fuelMethod);
     return { ...judgement, id: device.createUuid(), date, judgedAt: clock.getEpochMs() };
   }
 
@@ -61,7 +57,7 @@ export function createTripService({ store, clock, device, settings, days, plans 
       plans.saveEffectiveFuelRate(date);
       const undo = saveWithUndo(store.trips, trip);
       // The remaining amount depends on the day's fuel method, so it is read from the day that holds the trip.
-      store.trips.saveRecord({ ...trip, remainingAfter: getProgress(date).remaining });
+      store.trips.saveRecord({ ...trip, remainingAfter: getProgress(days.getDay(date)).remaining });
       return undo;
     });
   }
@@ -84,3 +80,8 @@ export function createTripService({ store, clock, device, settings, days, plans 
 }
 
 export type TripService = ReturnType<typeof createTripService>;
+
+function getProgress({ date, progress }: Day): GoalProgress {
+  if (!progress) throw new Error(`No plan exists for date ${date}`);
+  return progress;
+}

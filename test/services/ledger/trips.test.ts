@@ -1,6 +1,16 @@
 import { expect, test } from 'vitest';
 import { fromPesos } from '../../../src/domain/money';
-import { getNetPesos, startCapturingApp, takeOffer } from '../../support/driver';
+import { sumOfferLegs } from '../../../src/domain/offer';
+import {
+  addExpense,
+  getNetPesos,
+  planDay,
+  STANDARD_OFFER,
+  START_DATE,
+  startCapturingApp,
+  startPlannedApp,
+  takeOffer,
+} from '../../support/driver';
 
 /** The trip's fare is 100, with 10 withheld and 24 of fuel. */
 async function createFixture() {
@@ -59,4 +69,15 @@ test('undoing a deletion restores the trip whole', async () => {
   undo();
 
   expect(app.trips.findTrip(trip.id)).toEqual(trip);
+});
+
+test.each([
+  [50, true],
+  [51, false],
+])('with a fuel receipt of 50, a fare of 100 completes a goal of %d: %s', (goalPesos, expected) => {
+  const app = startPlannedApp();
+  planDay(app, goalPesos);
+  addExpense(app, 'fuel', 50);
+
+  expect(app.trips.judgeTrip(START_DATE, sumOfferLegs(STANDARD_OFFER)).completesGoal).toBe(expected);
 });

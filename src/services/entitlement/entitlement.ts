@@ -29,8 +29,7 @@ export function createEntitlementService(dependencies: Dependencies) {
   const trial = createTrialDates(dependencies);
   const subscription = store.createDeviceValue<CachedSubscription>('subscription');
   let isAwaitingCheckout = false;
-  let lastSentSequence = 0;
-  let lastSavedSequence = 0;
+  let savedStatusCount = 0;
 
   function getEntitlement(date = clock.getLocalDate()): Entitlement {
     const cached = subscription.getValue() ?? NO_SUBSCRIPTION;
@@ -45,22 +44,21 @@ export function createEntitlementService(dependencies: Dependencies) {
   }
 
   async function updateStatus(call: StatusCall): AccountResult<Entitlement> {
-    lastSentSequence += 1;
-    const sequence = lastSentSequence;
+    const initialCount = savedStatusCount;
     const result = await account.callWithToken(call);
-    // A slow check must not undo a cancellation or a payment that was answered before it.
-    const isLatest = sequence > lastSavedSequence;
+    const hasConcurrentReply = savedStatusCount !== initialCount;
     if (!result.ok) {
       // A provider outage does not invalidate the status that the server last reported.
       const isFailedCheck = result.error !== 'sessionEnded' && result.error !== 'paymentsUnavailable';
-      if (isLatest && isFailedCheck) saveFailedCheck();
+      if (isFailedCheck && !hasConcurrentReply) saveFailedCheck();
       return result;
     }
-    if (isLatest) {
-      const { state, paidUntil, willRenew } = result.value;
-      subscription.setValue({ paymentState: state, paidUntil, willRenew, firstFailedCheckAt: null });
-      lastSavedSequence = sequence;
-    }
+    // The server may have handled overlapping calls in either order, so only a new read is known to be current.
+    if (hasConcurrentReply) return updateStatus(billing.getStatus);
+
+    const { state, paidUntil, willRenew } = result.value;
+    subscription.setValue({ paymentState: state, paidUntil, willRenew, firstFailedCheckAt: null });
+    savedStatusCount += 1;
     return succeed(getEntitlement());
   }
 

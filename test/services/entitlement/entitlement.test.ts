@@ -114,6 +114,20 @@ describe('payment', () => {
     expect(getState(app)).toBe('active');
   });
 
+  test('a restored payment is not hidden by a later check that is answered first', async ({ server }) => {
+    const app = await signInAfterTrial(server);
+    await app.entitlement.openCheckout(DRIVER_EMAIL);
+    const { restorePurchase } = server.ports.billing;
+    server.ports.billing.restorePurchase = async (token) => {
+      await enterForeground(app);
+      server.settlePayments('approved');
+      return restorePurchase(token);
+    };
+    await app.entitlement.restorePurchase();
+
+    expect(getState(app)).toBe('active');
+  });
+
   test('the subscription follows the account to a new phone', async ({ server }) => {
     await startSubscribedApp(server);
 
@@ -154,6 +168,18 @@ describe('cancellation', () => {
     await enterForeground(app);
     await app.entitlement.cancelRenewal();
     await releaseReply();
+
+    expect(app.entitlement.getEntitlement().willRenew).toBe(false);
+  });
+
+  test('a later check that is answered first does not hide it', async ({ server }) => {
+    const app = await startSubscribedApp(server);
+    const { cancelRenewal } = server.ports.billing;
+    server.ports.billing.cancelRenewal = async (token) => {
+      await enterForeground(app);
+      return cancelRenewal(token);
+    };
+    await app.entitlement.cancelRenewal();
 
     expect(app.entitlement.getEntitlement().willRenew).toBe(false);
   });

@@ -7,33 +7,47 @@ type Dependencies = { store: Store; trips: TripService };
 /** Holds judged offers in memory until the driver answers. Only their count is stored. */
 export function createOfferQueue({ store, trips }: Dependencies) {
   const unansweredCount = store.createDeviceValue<number>('unansweredOfferCount');
-  const offersById = new Map<string, JudgedOffer>();
+  let offersById = new Map<string, JudgedOffer>();
   let lostOfferCount = unansweredCount.getValue() ?? 0;
   let bubbleOfferId: string | null = null;
 
   const saveCount = () => unansweredCount.setValue(lostOfferCount + offersById.size);
 
-  /** Runs `work` in the transaction that removes `offers`. If it throws, the offers stay. */
-  function removeOffers(offers: JudgedOffer[], work: () => Undo | undefined): Undo {
-    const restoreOffers = () => {
-      for (const offer of offers) offersById.set(offer.id, offer);
-    };
-    for (const { id } of offers) offersById.delete(id);
+  /** Runs `work` in a transaction, and rolls `offersById` back with it. */
+  function updateOffers<Value>(work: () => Value): Value {
+    const previousOffersById = new Map(offersById);
     try {
-      const undoWork = store.runTransaction(() => {
+      return store.runTransaction(() => {
+        const value = work();
         saveCount();
-        return work();
+        return value;
       });
-      return () =>
-        store.runTransaction(() => {
-          undoWork?.();
-          restoreOffers();
-          saveCount();
-        });
     } catch (error) {
-      restoreOffers();
+      offersById = previousOffersById;
       throw error;
     }
+  }
+
+  function takeOffer(offer: JudgedOffer): Undo {
+    const undoTrip = updateOffers(() => {
+      offersById.delete(offer.id);
+      return trips.recordTrip(offer);
+    });
+    return () =>
+      updateOffers(() => {
+        undoTrip();
+        offersById.set(offer.id, offer);
+      });
+  }
+
+  function discardOffers(offers: JudgedOffer[]): Undo {
+    updateOffers(() => {
+      for (const { id } of offers) offersById.delete(id);
+    });
+    return () =>
+      updateOffers(() => {
+        for (const offer of offers) offersById.set(offer.id, offer);
+      });
   }
 
   return {
@@ -58,15 +72,16 @@ export function createOfferQueue({ store, trips }: Dependencies) {
         .filter(({ id }) => id !== bubbleOfferId)
         .sort((first, second) => second.judgedAt - first.judgedAt),
 
-    takeOffer: (offer: JudgedOffer) => removeOffers([offer], () => trips.recordTrip(offer)),
-    discardOffers: (offers: JudgedOffer[]) => removeOffers(offers, () => undefined),
+    takeOffer,
+    discardOffers,
 
     /** How many offers were unanswered when the previous process ended. */
     getLostOfferCount: () => lostOfferCount,
 
     dismissLostOffers(): void {
+      unansweredCount.setValue(offersById.size);
       lostOfferCount = 0;
-      saveCount();
+      store.changes.notifyListeners();
     },
 
     /** Writes nothing: for use just before the database is erased. */

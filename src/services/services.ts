@@ -16,8 +16,10 @@ import { startEventDispatcher } from './session/event-dispatcher';
 import { createOfferQueue } from './session/offer-queue';
 import { createSessionLog } from './session/session-log';
 import { createSessionNotices } from './session/session-notices';
+import { recoverSession } from './session/session-recovery';
 import { createSessionRunner } from './session/session-runner';
 import { createSettingsService } from './settings';
+import { startPriceRefresh } from './stations/price-refresh';
 import { createStationService } from './stations/stations';
 
 /** Reads are synchronous. A write returns after its commit, and throws if nothing was saved. */
@@ -33,7 +35,7 @@ export function startServices(ports: Ports) {
   const expenses = createExpenseService({ ...common, days });
   const prompts = createPromptService(common);
   const csvExport = createCsvExportService({ ...common, days });
-  const stations = createStationService({ ...common, sessionLog });
+  const stations = createStationService(common);
 
   const account = createAccountService(common);
   const entitlement = createEntitlementService({ ...common, account });
@@ -41,12 +43,18 @@ export function startServices(ports: Ports) {
   const offers = createOfferQueue({ store, trips });
   const notices = createSessionNotices(store.changes);
   const session = createSessionRunner({ ...common, days, plans, entitlement, sessionLog, offers, notices });
-  startEventDispatcher({ ...common, days, trips, session, sessionLog, offers, notices });
 
-  const backup = createBackupService({ ...common, account });
+  const backup = createBackupService({ ...common, plans, account });
   const deletion = createDeletionService({ ...common, account, session, stations });
+
+  recoverSession({ session, sessionLog, notices });
+  const wasDeletionInterrupted = deletion.wasInterrupted();
+
+  // Nothing below may throw: a port's listener cannot be removed, and a failed launch is retried.
+  startEventDispatcher({ ...common, days, trips, session, sessionLog, offers, notices });
+  startPriceRefresh({ ...common, sessionLog, stations });
   startSyncScheduler({ store, account, backup, sessionLog });
-  startServerRefresh({ ...common, account, backup, deletion, entitlement });
+  startServerRefresh({ ...common, account, backup, deletion, entitlement }, wasDeletionInterrupted);
 
   return {
     changes: store.changes,

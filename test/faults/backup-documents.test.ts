@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect } from 'vitest';
+import { fromPesos } from '../../src/domain/money';
 import { BACKUP_FORMAT_VERSION } from '../../src/services/backup/unit-codec';
 import {
   dumpRecords,
@@ -58,6 +59,15 @@ describe('a corrupt document', () => {
 
     expect(app.backup.getStatus().corruptUnits).toEqual(['settings']);
     expect(app.settings.listVehicles()).toEqual([]);
+  });
+
+  test("of the settings leaves the current day's fixed cost alone", async ({ server }) => {
+    const oldPhone = startPlannedApp(server.ports);
+    oldPhone.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+    await signIn(oldPhone, server);
+    findUnit(server, 'settings').document = '{';
+
+    expect(getNetPesos(await startRestoredApp(server))).toBe(-400);
   });
 
   async function startAppWithCorruptDay(server: SharedServer) {

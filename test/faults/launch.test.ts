@@ -3,7 +3,7 @@ import { createLauncher } from '../../src/services/launcher';
 import { openStore } from '../../src/store/store';
 import { FaultyDatabase } from '../stand-ins/faulty-database';
 import { createTestDatabase, createTestPorts } from '../support/app';
-import { startPlannedApp } from '../support/driver';
+import { startPlannedApp, takeOffer } from '../support/driver';
 
 const createCorruptFile = () => new Uint8Array(8192).fill(7);
 const launchApp = (database) => createLauncher({ ...createTestPorts(), database });
@@ -44,4 +44,26 @@ test('a database from a newer release is reported and keeps its records', () => 
 
   expect(launchApp(database).getResult()).toEqual({ ok: false, error: 'newerDatabase' });
   expect(database.execute('SELECT goalNet FROM plans')).toEqual([{ goalNet: 120_000 }]);
+});
+
+test('a launch retried after any failed statement answers "Took it" once', async () => {
+  const file = startPlannedApp().ports.database.exportFile();
+  for (let failedIndex = 0, hasFailed = true; hasFailed; failedIndex += 1) {
+    const ports = { ...createTestPorts(), database: createTestDatabase(file.slice()) };
+    const { execute } = ports.database;
+    let statementCount = 0;
+    ports.database.execute = (sql, parameters) => {
+      statementCount += 1;
+      if (statementCount > failedIndex) throw new Error('SQLITE_IOERR: disk I/O error');
+      return execute(sql, parameters);
+    };
+    const launcher = createLauncher(ports);
+    hasFailed = !launcher.getResult().ok;
+    ports.database.execute = execute;
+
+    const app = { ...launcher.retryLaunch().value, ports };
+    await app.session.startSession();
+    const offerId = takeOffer(app);
+    expect(ports.offerReader.saveResults, `statement ${failedIndex}`).toEqual([{ offerId, isSaved: true }]);
+  }
 });

@@ -12,7 +12,10 @@ type Dependencies = Pick<Ports, 'device'> & {
 };
 
 /** Brings the phone and the server up to date at launch, on each return to the foreground and after sign-in. */
-export function startServerRefresh({ device, account, backup, deletion, entitlement }: Dependencies): void {
+export function startServerRefresh(
+  { device, account, backup, deletion, entitlement }: Dependencies,
+  wasDeletionInterrupted: boolean,
+): void {
   // Each service keeps its own failure for the screens, and the next refresh tries again.
   function refreshFromServer(): void {
     void Promise.allSettled([
@@ -25,6 +28,6 @@ export function startServerRefresh({ device, account, backup, deletion, entitlem
 
   device.addForegroundListener(refreshFromServer);
   account.addListener('signedIn', refreshFromServer);
-  if (deletion.wasInterrupted()) void Promise.allSettled([deletion.deleteAllData()]);
+  if (wasDeletionInterrupted) void Promise.allSettled([deletion.deleteAllData()]);
   else refreshFromServer();
 }

@@ -5,7 +5,7 @@ import { syncUnits } from './sync';
 import type { BackupFailure, BackupResult, SyncContext, SyncProgress } from './sync-context';
 import { createSyncCursor, INITIAL_POSITION } from './sync-cursor';
 
-type Dependencies = Pick<SyncContext, 'backups' | 'store' | 'settings' | 'account'>;
+type Dependencies = Pick<SyncContext, 'backups' | 'store' | 'settings' | 'plans' | 'account'>;
 
 interface SyncState {
   runningSync: Promise<BackupResult> | null;
@@ -22,7 +22,7 @@ const createSyncState = (): SyncState => ({
   failureCount: 0,
 });
 
-export function createBackupService({ backups, store, settings, account }: Dependencies) {
+export function createBackupService({ backups, store, settings, plans, account }: Dependencies) {
   const backupStore = createBackupStore(store.connection);
   const cursor = createSyncCursor(store);
   let currentState = createSyncState();
@@ -38,7 +38,7 @@ export function createBackupService({ backups, store, settings, account }: Depen
       store.changes.notifyListeners();
     }
 
-    const context = { backups, store, backupStore, settings, account, cursor, reportProgress };
+    const context = { backups, store, backupStore, settings, plans, account, cursor, reportProgress };
     const result = await syncUnits(context).catch(() => fail('storageFailed'));
     state.runningSync = null;
     state.lastFailure = result.ok ? null : result.error;

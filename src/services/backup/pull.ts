@@ -1,4 +1,4 @@
-import type { BackupPage, BackupUnit } from '../../../contract/backups';
+import { type BackupPage, type BackupUnit, SETTINGS_UNIT_KEY } from '../../../contract/backups';
 import type { CountryCode } from '../../domain/countries';
 import { fail, succeed } from '../../domain/result';
 import type { BackupFailure, BackupResult, SyncContext } from './sync-context';
@@ -48,7 +48,7 @@ function savePage(
   context: SyncContext,
   { country, units, revision, savedAt, remainingUnitCount }: BackupPage,
 ): void {
-  const { store, settings, cursor } = context;
+  const { store, settings, plans, cursor } = context;
   if (country === null || units.length === 0) return;
 
   store.runTransaction(() => {
@@ -56,6 +56,10 @@ function savePage(
     // Days can arrive before the settings, and must never be read in another currency.
     settings.saveCountry(country);
     cursor.updatePosition({ revision, savedAt, isRestoreIncomplete: remainingUnitCount > 0 });
+    // Today's plan may have been made before this phone had the backup's settings.
+    const hasSettings =
+      remainingUnitCount === 0 && !cursor.getPosition().corruptUnits.includes(SETTINGS_UNIT_KEY);
+    if (hasSettings) plans.applyFixedCost();
   });
 }
 

@@ -3,6 +3,7 @@ import type { Backups } from '../../ports/backups';
 import type { BackupStore } from '../../store/backup-store';
 import type { Store } from '../../store/store';
 import type { AccountFailure, AccountService } from '../account/account';
+import type { PlanService } from '../ledger/plans';
 import type { SettingsService } from '../settings';
 import type { SyncCursor } from './sync-cursor';
 
@@ -34,6 +35,7 @@ export interface SyncContext {
   store: Store;
   backupStore: BackupStore;
   settings: SettingsService;
+  plans: PlanService;
   account: AccountService;
   cursor: SyncCursor;
   reportProgress(progress: SyncProgress): void;

@@ -62,12 +62,26 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
     }
   }
 
-  /** Applies to the current day, if it is open, and to the days planned later. */
+  /** Copies the fixed cost of the settings to the current day's plan, if that is open. */
+  function applyFixedCost(): void {
+    const plan = store.plans.findRecord(days.getCurrentDate());
+    if (!plan) return;
+    const fixedCost = getFixedCost(plan.date);
+    if (fixedCost !== plan.fixedCost) store.plans.saveAutomaticChange({ ...plan, fixedCost });
+  }
+
   function saveDrivingCosts(costs: { fixedCost: Centavos; withheldPercent: number }): void {
     store.runTransaction(() => {
       settings.savePreferences(costs);
-      const plan = store.plans.findRecord(days.getCurrentDate());
-      if (plan && followsSettings(plan)) store.plans.saveRecord({ ...plan, fixedCost: costs.fixedCost });
+      applyFixedCost();
+    });
+  }
+
+  /** Clears the typed payout and distance, which would otherwise hide every later trip. */
+  function reopenPlan(date: LocalDate): void {
+    store.runTransaction(() => {
+      store.plans.saveRecord({ ...getEffectivePlan(date), ...OPEN_DAY });
+      applyFixedCost();
     });
   }
 
@@ -89,12 +103,12 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
     getFixedCost,
     savePlan,
     saveEffectiveFuelRate,
+    applyFixedCost,
     saveDrivingCosts,
     previewClosedDay,
     closePlan: (date: LocalDate, actuals: DayActuals) =>
       store.plans.saveRecord(createClosedPlan(date, actuals)),
-    /** Clears the typed payout and distance, which would otherwise hide every later trip. */
-    reopenPlan: (date: LocalDate) => store.plans.saveRecord({ ...getEffectivePlan(date), ...OPEN_DAY }),
+    reopenPlan,
   };
 }
 

@@ -30,15 +30,7 @@ type Dependencies = Pick<Ports, 'device' | 'offerReader'> & {
 export function startEventDispatcher(dependencies: Dependencies): void {
   const { device, offerReader, store, settings, days, trips, session, sessionLog, offers, notices } =
     dependencies;
-
-  // No screen is there to catch the error, and an uncaught one would end the process mid-shift.
-  function runReportingFailure(work: () => void): void {
-    try {
-      work();
-    } catch {
-      notices.addNotice('saveFailed');
-    }
-  }
+  const { runReportingFailure } = notices;
 
   function handleOffer(event: unknown): void {
     if (!sessionLog.isCapturing()) return;
@@ -107,10 +99,4 @@ export function startEventDispatcher(dependencies: Dependencies): void {
     // The date or a permission may have changed while the app was in the background.
     store.changes.notifyListeners();
   });
-
-  if (sessionLog.wasProcessKilled()) {
-    notices.addNotice('processKilled');
-    runReportingFailure(session.pauseSession);
-  }
-  runReportingFailure(session.endExpiredSession);
 }

@@ -6,12 +6,22 @@ export type SessionNotice = 'notificationsDenied' | 'cannotSee' | 'processKilled
 export function createSessionNotices(changes: ChangeNotifier) {
   const notices = new Set<SessionNotice>();
 
+  function addNotice(notice: SessionNotice): void {
+    if (notices.has(notice)) return;
+    notices.add(notice);
+    changes.notifyListeners();
+  }
+
   return {
     listNotices: () => [...notices],
-    addNotice(notice: SessionNotice): void {
-      if (notices.has(notice)) return;
-      notices.add(notice);
-      changes.notifyListeners();
+    addNotice,
+    /** For work with no screen to catch its error, which would otherwise end the process mid-shift. */
+    runReportingFailure(work: () => void): void {
+      try {
+        work();
+      } catch {
+        addNotice('saveFailed');
+      }
     },
     dismissNotice(notice: SessionNotice): void {
       if (notices.delete(notice)) changes.notifyListeners();

@@ -2,20 +2,17 @@ import type { FuelPrice } from '../../domain/fuel';
 import { findNearestStations, type NearbyStation } from '../../domain/stations/nearby-stations';
 import type { Position } from '../../domain/stations/position';
 import { isStale } from '../../domain/stations/staleness';
-import { MS_PER_HOUR } from '../../domain/units';
 import type { FuelType } from '../../domain/vehicle';
 import type { Ports } from '../../ports/ports';
 import type { Store } from '../../store/store';
-import type { SessionLog } from '../session/session-log';
 import type { SettingsService } from '../settings';
 import { createPublicPrices, type StationSearch } from './public-prices';
 import { createSearchArea } from './search-area';
 import { createSnapshotCache } from './snapshot-cache';
 
-type Dependencies = Pick<Ports, 'clock' | 'device' | 'fuelFeed' | 'locator'> & {
+type Dependencies = Pick<Ports, 'clock' | 'fuelFeed' | 'locator'> & {
   store: Store;
   settings: SettingsService;
-  sessionLog: SessionLog;
 };
 
 export interface StationList extends StationSearch {
@@ -23,14 +20,11 @@ export interface StationList extends StationSearch {
   stations: NearbyStation[];
 }
 
-const BACKGROUND_RETRY_DELAY_MS = MS_PER_HOUR;
-
 export function createStationService(dependencies: Dependencies) {
-  const { clock, device, store, sessionLog } = dependencies;
-  const { listPublicPrices, updatePublicPrices, ...priceChoices } = createPublicPrices(store);
+  const { clock, store } = dependencies;
+  const { updatePublicPrices, ...publicPrices } = createPublicPrices(store);
   const { cancelLocationRequest, ...searchArea } = createSearchArea(dependencies);
   const cache = createSnapshotCache(dependencies, updatePublicPrices);
-  let nextBackgroundAttemptMs = Number.NEGATIVE_INFINITY;
 
   /** Parses the whole snapshot, so callers memoize the result. Null if nothing is cached. */
   function findStationList(fuelType: FuelType, origin: Position): StationList | null {
@@ -40,22 +34,9 @@ export function createStationService(dependencies: Dependencies) {
     return { fuelType, origin, fetchedAt: snapshot.fetchedAt, stations };
   }
 
-  async function refreshInBackground(): Promise<void> {
-    // Storing a snapshot blocks the thread that judges offers.
-    if (sessionLog.isCapturing()) return;
-    if (listPublicPrices().length === 0 || clock.getMonotonicMs() < nextBackgroundAttemptMs) return;
-    const isRefreshed = await cache.refreshSnapshot().catch(() => false);
-    if (!isRefreshed) nextBackgroundAttemptMs = clock.getMonotonicMs() + BACKGROUND_RETRY_DELAY_MS;
-  }
-
-  // Nobody waits for the outcome: a price that misses its refreshes shows the stale badge.
-  const startBackgroundRefresh = () => void Promise.allSettled([refreshInBackground()]);
-  device.addForegroundListener(startBackgroundRefresh);
-  startBackgroundRefresh();
-
   return {
     ...searchArea,
-    ...priceChoices,
+    ...publicPrices,
     refreshSnapshot: cache.refreshSnapshot,
     findStationList,
     /** Cheap: does not parse the snapshot. */

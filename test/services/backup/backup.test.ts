@@ -13,7 +13,14 @@ import {
 } from '../../support/account';
 import { test } from '../../support/account-test';
 import { startApp, type TestApp } from '../../support/app';
-import { addExpense, completeOnboarding, getNetPesos, planDay } from '../../support/driver';
+import {
+  addExpense,
+  completeOnboarding,
+  getNetPesos,
+  planDay,
+  receiveOffer,
+  startCapturingApp,
+} from '../../support/driver';
 
 function recordProgress({ changes, backup }: TestApp): Set<string> {
   const steps = new Set<string>();
@@ -140,6 +147,17 @@ describe('restore', () => {
 
     expect(dumpRecords(secondPhone).plans).toHaveLength(1);
     expect(getNetPesos(secondPhone)).toBe(3 * 76 - 50);
+  });
+
+  test("a day planned before signing in is judged with the backup's fixed cost", async ({ server }) => {
+    const oldPhone = await startBackedUpApp(server, 1);
+    oldPhone.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+    await oldPhone.backup.syncBackup();
+    const newPhone = await startCapturingApp(server.ports);
+    await signIn(newPhone, server);
+
+    // The offer's 182.40 an hour meets the goal's 150, but not the 200 that includes the fixed cost.
+    expect(receiveOffer(newPhone).verdict).toBe('red');
   });
 
   test("a country corrected on a new phone keeps the backup's money settings", async ({ server }) => {

@@ -110,6 +110,20 @@ test('a trip at a new fuel price does not reopen a day closed on the other phone
   expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
 });
 
+test('a new fixed cost does not reopen a day closed on the other phone', async ({ server }) => {
+  const { first, second } = await startTwoPhones(server);
+  planDay(first);
+  await syncSequentially(first, second);
+  const actuals = { actualPayout: fromPesos(900), actualDistanceMetres: null };
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  second.session.closeDay(second.days.getCurrentDate(), actuals);
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  first.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+  await syncSequentially(first, second);
+
+  expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
+});
+
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(1),
   action: fc.constantFrom('addTrip', 'addExpense', 'edit', 'edit', 'delete', 'sync', 'sync', 'toggleOffline'),

@@ -41,6 +41,16 @@ describe("a day's fuel", () => {
     expect(app.days.getCurrentDay().totals.costs.fuel).toBe(fromPesos(100 * 2 + 30 * 0.5));
   });
 
+  test("follows a real distance under the trips' own after a change of price", async () => {
+    const app = await startCapturingApp();
+    takeOffer(app, { pickupKm: 0, tripKm: 100 });
+    app.settings.saveManualFuelPrice('regular', fromPesos(25));
+
+    app.session.closeDay(START_DATE, { actualPayout: null, actualDistanceMetres: 80_000 });
+
+    expect(app.days.getCurrentDay().totals.costs.fuel).toBe(fromPesos(80 * 2));
+  });
+
   test('is its charged receipts before anything else', async () => {
     const app = await startCapturingApp();
     takeOffer(app);
@@ -89,6 +99,26 @@ describe('the fixed cost', () => {
     app.ports.clock.advanceTime(MS_PER_DAY);
 
     expect(getNetPesos(app)).toBe(0);
+  });
+
+  test('is charged to a past day that has only a real distance', () => {
+    const app = startPlannedApp();
+    app.plans.saveDrivingCosts(COSTS);
+    app.session.closeDay(START_DATE, { actualPayout: null, actualDistanceMetres: 30_000 });
+
+    app.ports.clock.advanceTime(MS_PER_DAY);
+
+    expect(getNetPesos(app)).toBe(-400 - 30 * 2);
+  });
+
+  test('set while the day is closed applies once the day is reopened', () => {
+    const app = startPlannedApp();
+    app.session.closeDay(START_DATE, { actualPayout: null, actualDistanceMetres: null });
+    app.plans.saveDrivingCosts(COSTS);
+
+    app.plans.reopenPlan(START_DATE);
+
+    expect(getNetPesos(app)).toBe(-400);
   });
 });
 

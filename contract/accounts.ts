@@ -31,7 +31,14 @@ export const ACCOUNT_ENDPOINTS = {
     request: NoFields,
     response: NoFields,
   },
-  /** A token ends only by sign-out or deletion, so `unauthorized` on a retry means that the account is gone. */
+  signOutOtherPhones: {
+    method: 'DELETE',
+    path: '/v1/other-sessions',
+    requiresSession: true,
+    request: NoFields,
+    response: NoFields,
+  },
+  /** A token never expires, so `unauthorized` on a retry means that the account is gone or the token was revoked. */
   deleteAccount: {
     method: 'DELETE',
     path: '/v1/account',

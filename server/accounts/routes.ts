@@ -5,7 +5,7 @@ import { addEndpoint } from '../http/endpoints';
 import { getClientKey } from '../http/rate-limiter';
 import type { Services } from '../services';
 import { deleteAccount } from './delete-account';
-import { authenticateRequest, createSession, revokeSession } from './sessions';
+import { authenticateRequest, createSession, revokeOtherSessions, revokeSession } from './sessions';
 import { mergeTrialDates } from './trial-dates';
 
 export function registerAccountRoutes(app: FastifyInstance, services: Services): void {
@@ -23,6 +23,11 @@ export function registerAccountRoutes(app: FastifyInstance, services: Services):
 
   addEndpoint(app, ACCOUNT_ENDPOINTS.signOut, async (_input, request) => {
     await revokeSession(database, request);
+    return {};
+  });
+
+  addEndpoint(app, ACCOUNT_ENDPOINTS.signOutOtherPhones, async (_input, request) => {
+    await revokeOtherSessions(database, request);
     return {};
   });
 

@@ -51,3 +51,10 @@ export async function revokeSession(database: Queryable, request: FastifyRequest
   ]);
   if (revoked.length === 0) throw createUnauthorizedError();
 }
+
+export async function revokeOtherSessions(database: Queryable, request: FastifyRequest): Promise<void> {
+  await database.query('DELETE FROM sessions WHERE account_id = $1 AND token_hash <> $2', [
+    await authenticateRequest(database, request),
+    getTokenHash(request),
+  ]);
+}

@@ -7,6 +7,7 @@ export interface Accounts {
   requestCode(email: string, language: Language): ServerResult<unknown>;
   verifyCode(email: string, code: string): ServerResult<AccountSession>;
   signOut(token: string): ServerResult<unknown>;
+  signOutOtherPhones(token: string): ServerResult<unknown>;
   /** Also cancels the subscription's renewal and removes the backup. */
   deleteAccount(token: string): ServerResult<unknown>;
   /** Returns the union of `dates` and the account's trial dates. */

@@ -9,6 +9,7 @@ export function createHttpAccounts({ callEndpoint, createUrl }: HttpClient): Acc
     requestCode: (email, language) => callEndpoint(ACCOUNT_ENDPOINTS.requestCode, { email, language }),
     verifyCode: (email, code) => callEndpoint(ACCOUNT_ENDPOINTS.verifyCode, { email, code }),
     signOut: (token) => callEndpoint(ACCOUNT_ENDPOINTS.signOut, {}, { token }),
+    signOutOtherPhones: (token) => callEndpoint(ACCOUNT_ENDPOINTS.signOutOtherPhones, {}, { token }),
     deleteAccount: (token) => callEndpoint(ACCOUNT_ENDPOINTS.deleteAccount, {}, { token }),
     mergeTrialDates: (token, dates) => callEndpoint(TRIAL_ENDPOINTS.mergeDates, { dates }, { token }),
     getPrivacyUrl: (language) => createUrl(PAGE_PATHS.privacy, { language }),

@@ -85,7 +85,7 @@ export function createAccountService({ accounts, device, secretStore, store, set
   return {
     getUserId: () => storage.getSession()?.userId ?? null,
     getEmail: () => storage.getSession()?.email ?? null,
-    /** Whether the server ended the session, as it does when another phone deletes the account. */
+    /** Whether the server ended the session: the account was deleted, or another phone signed this one out. */
     wasSessionRevoked: () => wasRevoked && storage.getSession() === null,
     isSignedIn: async () => (await storage.loadSession()) !== null,
     addListener: (event: AccountEvent, listener: () => void) => void listeners[event].push(listener),
@@ -93,6 +93,7 @@ export function createAccountService({ accounts, device, secretStore, store, set
     requestCode,
     signIn,
     signOut,
+    signOutOtherPhones: () => callWithToken(accounts.signOutOtherPhones),
     queueDeletion,
     sendPendingDeletion: pendingDeletion.sendRequest,
     isDeletionPending: pendingDeletion.hasFailed,

@@ -17,7 +17,7 @@ export function createPendingDeletion(
     if (token === null) return succeed(null);
 
     const result = await accounts.deleteAccount(token);
-    // `unauthorized` means that an earlier request succeeded and its reply was lost.
+    // `unauthorized` is final: an earlier request succeeded, or another phone has signed this one out.
     if (!result.ok && result.error !== 'unauthorized') return result;
     await secretStore.deleteSecret(TOKEN_KEY);
     return succeed(null);

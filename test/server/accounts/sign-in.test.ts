@@ -125,3 +125,11 @@ test('signing out revokes that token and no other', async () => {
   expect(await oldPhone.getOutcome(SUBSCRIPTION_ENDPOINTS.getStatus)).toBe('unauthorized');
   expect(await newPhone.getOutcome(SUBSCRIPTION_ENDPOINTS.getStatus)).toBe('ok');
 });
+
+test("signing out the other phones revokes every token of the account but the caller's", async () => {
+  const lostPhone = await signIn();
+  const newPhone = await signIn(lostPhone.email);
+  await newPhone.callEndpoint(ACCOUNT_ENDPOINTS.signOutOtherPhones);
+  expect(await lostPhone.getOutcome(ACCOUNT_ENDPOINTS.deleteAccount)).toBe('unauthorized');
+  expect(await newPhone.getOutcome(SUBSCRIPTION_ENDPOINTS.getStatus)).toBe('ok');
+});

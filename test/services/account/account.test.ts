@@ -6,6 +6,7 @@ import {
   holdNextReply,
   signIn,
   startBackedUpApp,
+  startRestoredApp,
 } from '../../support/account';
 import { test } from '../../support/account-test';
 import { restartApp, startApp } from '../../support/app';
@@ -65,6 +66,16 @@ test('signing out works offline', async ({ server }) => {
   await app.account.signOut();
 
   expect(app.account.getEmail()).toBeNull();
+});
+
+test('a new phone can sign a lost phone out', async ({ server }) => {
+  const lostPhone = await startBackedUpApp(server, 1);
+  const newPhone = await startRestoredApp(server);
+  await newPhone.account.signOutOtherPhones();
+  for (const phone of [lostPhone, newPhone]) await enterForeground(phone);
+
+  expect(lostPhone.account.getEmail()).toBeNull();
+  expect(newPhone.account.getEmail()).toBe(DRIVER_EMAIL);
 });
 
 test('a revoked token signs the driver out and tells him', async ({ server }) => {

@@ -49,6 +49,12 @@ export function createLocalAccounts(
         return succeed({});
       }),
 
+    signOutOtherPhones: (token) =>
+      handleSessionCall(token, (account) => {
+        account.tokens = [token];
+        return succeed({});
+      }),
+
     deleteAccount: (token) =>
       handleSessionCall(token, (_account, email) => {
         delete state.accountsByEmail[email];

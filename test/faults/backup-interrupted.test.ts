@@ -41,20 +41,26 @@ test('a restore killed at any write shows only whole days, and finishes at the n
 });
 
 test('an upload killed at any write finishes at the next launch', async () => {
+  const uploadedUnitCounts = new Set<number>();
+
   for (let writeCount = 0, wasKilled = true; wasKilled; writeCount += 1) {
     const server = createSharedServer();
     const database = new FaultyDatabase(createTestDatabase());
     const killedApp = await startBackedUpApp(server, 0, { database });
-    recordDays(killedApp, 3);
+    recordDays(killedApp, 30);
     const expected = dumpRecords(killedApp);
     database.killAfterWrites(writeCount);
     await killedApp.backup.syncBackup();
     wasKilled = database.isKilled;
+    uploadedUnitCounts.add(server.findAccount().backup.units.length);
 
     restartApp(killedApp);
     await flushPromises();
     expect(dumpRecords(await startRestoredApp(server))).toEqual(expected);
   }
+
+  // The first batch alone, then the settings and every day.
+  expect([...uploadedUnitCounts]).toEqual([25, 31]);
 });
 
 test('a restore that loses the network says so, and resumes after its last page', async ({ server }) => {

@@ -26,8 +26,11 @@ test('an offer is still judged', async () => {
 
 test('a failed "Took it" is reported, and the offer waits', async () => {
   const { app } = await createFixture();
+  const { offerId } = receiveOffer(app);
+  // Storing the count of unanswered offers has already raised the notice.
+  app.notices.clearNotices();
 
-  const offerId = takeOffer(app);
+  app.ports.offerReader.emitSignal({ code: 'took', offerId });
 
   expect(app.ports.offerReader.saveResults).toEqual([{ offerId, isSaved: false }]);
   expect(app.notices.listNotices()).toEqual(['saveFailed']);

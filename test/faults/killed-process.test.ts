@@ -39,6 +39,7 @@ function getBooks(app: TestApp) {
   const { trips, expenses, totals, plan } = app.days.getDay(START_DATE);
   return {
     fares: trips.map((trip) => trip.fare).sort(),
+    remainingAmounts: trips.map((trip) => trip.remainingAfter).sort(),
     expenseCount: expenses.length,
     net: totals.net,
     plan,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { STANDARD_OFFER, startCapturingApp } from '../support/driver';
+import { receiveOffer, STANDARD_OFFER, startCapturingApp } from '../support/driver';
 
 test.each([
   ['a missing field', { tripMin: undefined }],
@@ -28,6 +28,19 @@ test('a tap with an unknown id is answered as not saved', async () => {
 
   expect(offerReader.saveResults).toEqual([{ offerId: 'unknown', isSaved: false }]);
 });
+
+test.each([{ code: 'took' }, { code: 'took', offerId: 7 }, { code: 'closed' }])(
+  "the signal %j leaves the bubble's offer unanswered",
+  async (signal) => {
+    const app = await startCapturingApp();
+    receiveOffer(app);
+
+    app.ports.offerReader.emitSignal(signal);
+
+    expect(app.ports.offerReader.saveResults).toEqual([]);
+    expect(app.offers.listWaitingOffers()).toEqual([]);
+  },
+);
 
 test('arbitrary events change neither the day nor the session', async () => {
   const app = await startCapturingApp();

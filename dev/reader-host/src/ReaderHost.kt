@@ -1,6 +1,7 @@
 package app.rinde.offerreader.host
 
 import app.rinde.offerreader.core.Box
+import app.rinde.offerreader.core.Size
 import app.rinde.offerreader.core.TextLine
 import app.rinde.offerreader.core.bridge.BridgeObject
 import app.rinde.offerreader.core.bridge.CaptureConfig
@@ -10,7 +11,6 @@ import app.rinde.offerreader.core.bridge.SessionStatus
 import app.rinde.offerreader.core.bridge.decodeOffer
 import app.rinde.offerreader.core.bubble.BubbleAction
 import app.rinde.offerreader.core.bubble.Point
-import app.rinde.offerreader.core.bubble.Size
 import app.rinde.offerreader.core.capture.CapturePipeline
 import app.rinde.offerreader.core.capture.CaptureRequest
 import app.rinde.offerreader.core.capture.CaptureStateMachine

@@ -1,12 +1,12 @@
 package app.rinde.offerreader.host
 
+import app.rinde.offerreader.core.Size
 import app.rinde.offerreader.core.bridge.CaptureLabels
 import app.rinde.offerreader.core.bubble.Alerts
 import app.rinde.offerreader.core.bubble.BubblePlacement
 import app.rinde.offerreader.core.bubble.BubbleView
 import app.rinde.offerreader.core.bubble.Overlay
 import app.rinde.offerreader.core.bubble.Point
-import app.rinde.offerreader.core.bubble.Size
 import app.rinde.offerreader.core.capture.CaptureDevices
 import app.rinde.offerreader.core.capture.Notifications
 import app.rinde.offerreader.standins.ManualScheduler

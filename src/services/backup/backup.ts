@@ -47,8 +47,10 @@ export function createBackupService({ backups, store, settings, plans, account }
     return result;
   }
 
-  /** Joins the sync that is running, if there is one. */
+  /** A running sync has already listed its changes, so calls made during it share the next one. */
   async function syncBackup(): Promise<BackupResult> {
+    const previousResult = await currentState.runningSync;
+    if (previousResult && !previousResult.ok) return previousResult;
     if (!(await account.isSignedIn())) return fail('unauthorized');
     currentState.runningSync ??= runSync(currentState);
     store.changes.notifyListeners();

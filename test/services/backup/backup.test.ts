@@ -5,6 +5,7 @@ import {
   addTrip,
   dumpRecords,
   enterForeground,
+  flushPromises,
   holdNextReply,
   recordDays,
   signIn,
@@ -61,6 +62,22 @@ describe('upload', () => {
     await app.backup.syncBackup();
 
     expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));
+  });
+
+  test('a sync requested during an upload succeeds only once the later changes are up', async ({
+    server,
+  }) => {
+    const app = await startBackedUpApp(server, 1);
+    addExpense(app, 'toll', 30);
+    const releaseReply = holdNextReply(server.ports.backups, 'pushUnits');
+    await enterForeground(app);
+    addExpense(app, 'toll', 40);
+    const result = app.backup.syncBackup();
+    await flushPromises();
+    await releaseReply();
+
+    expect(await result).toEqual({ ok: true, value: null });
+    expect(app.backup.getStatus().hasChanges).toBe(false);
   });
 
   test('another account receives every day', async ({ server }) => {

@@ -21,10 +21,10 @@ export async function seedStorage(
 
 async function writeDatabaseFile(page: Page, file: Uint8Array): Promise<void> {
   await page.evaluate(
-    ({ databaseName, storeName, key, file }) =>
+    ({ databaseName, storeName, fileKey, file }) =>
       new Promise<void>((resolve, reject) => {
         const request = indexedDB.open(databaseName);
-        request.onupgradeneeded = () => request.result.createObjectStore(storeName).put(file, key);
+        request.onupgradeneeded = () => request.result.createObjectStore(storeName).put(file, fileKey);
         request.onsuccess = () => resolve();
         request.onerror = () => reject(request.error);
       }),

@@ -2,16 +2,12 @@ import type { OfferReader } from '../../src/ports/offer-reader';
 import { requestPermission } from '../phone/permissions';
 import type { Phone } from '../phone/phone';
 
-const DIALOG_DELAY_MS = 100;
-
 export function createBrowserOfferReader({ store, core, nativeEvents, showScreen }: Phone): OfferReader {
   return {
     getOverlayPermission: () => store.getState().settings.permissions.overlay,
     openOverlaySettings: () => showScreen({ type: 'appSettings' }),
     requestNotificationPermission: () => requestPermission(store, 'notifications'),
     async startCapture(config, status) {
-      // Android answers in a later task, never within the tap.
-      await new Promise((resolve) => setTimeout(resolve, DIALOG_DELAY_MS));
       if (!(await requestPermission(store, 'capture'))) return 'refused';
       core.sendCommand({ type: 'startCapture', config, status });
       return 'started';

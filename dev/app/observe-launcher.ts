@@ -27,7 +27,8 @@ function observeServices(services: Services, store: PhoneStore): void {
     document.documentElement.lang = language;
     store.setState({ app });
   }
-  services.changes.subscribe(publishState);
+  // The panel is no part of the app, so its work stays out of the app's taps.
+  services.changes.subscribe(() => requestIdleCallback(publishState));
   publishState();
 }
 

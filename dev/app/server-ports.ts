@@ -9,6 +9,8 @@ import type { Phone } from '../phone/phone';
 import type { PhoneStore, SignInMail } from '../phone/phone-state';
 
 const LOCAL_SERVER_STORAGE_KEY = 'local-server';
+/** No real server answers within the tap, so the screens must pass through their busy states. */
+const NETWORK_LATENCY_MS = 150;
 
 type ServerPorts = Pick<Ports, 'accounts' | 'backups' | 'billing'>;
 
@@ -47,6 +49,7 @@ export function createLocalPorts({ store, clock }: Phone): ServerPorts {
   const server = createLocalServer({
     clock,
     deliverCode: (to, code) => store.setState({ signInMail: { to, code } }),
+    waitForNetwork: () => new Promise((resolve) => setTimeout(resolve, NETWORK_LATENCY_MS)),
     initialState: JSON.parse(localStorage.getItem(LOCAL_SERVER_STORAGE_KEY) ?? 'null'),
     saveState: (state) => localStorage.setItem(LOCAL_SERVER_STORAGE_KEY, JSON.stringify(state)),
   });

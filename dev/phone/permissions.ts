@@ -1,6 +1,9 @@
 import type { Permissions, PromptedPermission } from './phone-settings';
 import { type PhoneStore, updateSettings } from './phone-state';
 
+/** Android draws its dialogs in another process, so they take no time from the app's own frame. */
+const DIALOG_DELAY_MS = 150;
+
 export function updatePermissions(store: PhoneStore, changes: Partial<Permissions>): void {
   updateSettings(store, { permissions: { ...store.getState().settings.permissions, ...changes } });
 }
@@ -10,6 +13,7 @@ export async function requestPermission(store: PhoneStore, permission: PromptedP
   const presetAnswer = store.getState().settings.permissions[permission];
   if (presetAnswer !== 'ask') return presetAnswer === 'granted';
 
+  await new Promise((resolve) => setTimeout(resolve, DIALOG_DELAY_MS));
   const isGranted = await new Promise<boolean>((answer) =>
     store.setState({ prompt: { permission, answer } }),
   );

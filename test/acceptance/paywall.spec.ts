@@ -72,6 +72,7 @@ test('a subscriber whose grace has run out is asked to connect, not to pay', asy
   const { paywall, subscription } = drive.messages.account;
   await signInAtPaywall(drive);
   await submitPayment(drive, 'approved');
+  await expectText(drive, subscription.activated);
   await drive.setOffline(true);
   await drive.advanceClock(3 * MS_PER_DAY);
   await planDay(drive);

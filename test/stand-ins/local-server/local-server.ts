@@ -8,13 +8,16 @@ interface LocalServerOptions {
   clock: LocalContext['clock'];
   /** Takes the place of the e-mail that carries the sign-in code. */
   deliverCode?: (email: string, code: string) => void;
+  /** Resolves when a call reaches the server. Without it, a call arrives at once. */
+  waitForNetwork?: () => Promise<void>;
   initialState?: LocalServerState | null;
   /** Called after every call that reached the server. */
   saveState?: (state: LocalServerState) => void;
 }
 
 /** The `Accounts`, `Billing` and `Backups` ports in memory, for Node and the browser. Phones can share one. */
-export function createLocalServer({ clock, deliverCode, initialState, saveState }: LocalServerOptions) {
+export function createLocalServer(options: LocalServerOptions) {
+  const { clock, deliverCode, waitForNetwork, initialState, saveState } = options;
   const state = initialState ?? { codesByEmail: {}, accountsByEmail: {} };
   let isOffline = false;
 
@@ -23,6 +26,7 @@ export function createLocalServer({ clock, deliverCode, initialState, saveState 
     clock,
     async handleCall(handler) {
       if (isOffline) return fail('unreachable');
+      if (waitForNetwork) await waitForNetwork();
       const reply = handler();
       saveState?.(state);
       return reply;

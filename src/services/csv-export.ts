@@ -7,11 +7,12 @@ import type { SettingsService } from './settings';
 
 type Dependencies = Pick<Ports, 'clock' | 'fileExporter'> & { settings: SettingsService; days: DayService };
 
-const DAYS_PER_CHUNK = 20;
+const DAYS_PER_CHUNK = 10;
 
 export function createCsvExportService({ clock, fileExporter, settings, days }: Dependencies) {
   /** `onProgress` receives a fraction from 0 to 1. Rejects if the file cannot be written or shared. */
   async function exportRecords(onProgress: (fraction: number) => void): Promise<'shared' | 'noRecords'> {
+    await yieldToEventLoop();
     const locale = createCsvLocale(settings.getLocalization());
     const dates = days.listRecordedDates().reverse();
     const chunks = [formatCsvHeader(locale)];

@@ -146,19 +146,31 @@ describe('a long history', () => {
   test('progress is reported for each chunk', async () => {
     const fractions: number[] = [];
 
-    await startAppWithHistory(50).csvExport.exportRecords((fraction) => fractions.push(fraction));
+    await startAppWithHistory(25).csvExport.exportRecords((fraction) => fractions.push(fraction));
 
     expect(fractions).toEqual([0.4, 0.8, 1]);
   });
 
   test('other tasks run between chunks', async () => {
-    const app = startAppWithHistory(40);
+    const app = startAppWithHistory(20);
+    const events: string[] = [];
+
+    await app.csvExport.exportRecords(() => {
+      events.push('chunk');
+      setTimeout(() => events.push('task'));
+    });
+
+    expect(events).toEqual(['chunk', 'task', 'chunk', 'task']);
+  });
+
+  test('pending tasks run before the first chunk', async () => {
+    const app = startAppWithHistory(1);
     const events: string[] = [];
     setTimeout(() => events.push('task'));
 
     await app.csvExport.exportRecords(() => events.push('chunk'));
 
-    expect(events).toEqual(['chunk', 'task', 'chunk']);
+    expect(events).toEqual(['task', 'chunk']);
   });
 });
 

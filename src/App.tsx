@@ -3,12 +3,11 @@ import { type ComponentType, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { ChartProps } from './ports/chart';
-import { RootNavigator } from './screens/navigation/root-navigator';
 import { ChartContext } from './screens/shared/use-chart';
 import { LocalizationContext } from './screens/shared/use-localization';
 import { CrashScreen } from './screens/startup/crash-screen';
 import { LaunchFailureScreen } from './screens/startup/launch-failure-screen';
-import { ServicesProvider } from './screens/startup/services-provider';
+import { LaunchedApp } from './screens/startup/launched-app';
 import type { Launcher } from './services/launcher';
 import { ToastHost } from './ui/toast';
 import { useAppFonts } from './ui/use-app-fonts';
@@ -35,11 +34,9 @@ export function App({ launcher, Chart }: AppProps) {
         <LocalizationContext value={deviceLocalization}>
           {launchResult.ok ? (
             <ErrorBoundary FallbackComponent={CrashScreen}>
-              <ServicesProvider services={launchResult.value}>
-                <ChartContext value={Chart}>
-                  <RootNavigator onStackIndexChange={setStackIndex} />
-                </ChartContext>
-              </ServicesProvider>
+              <ChartContext value={Chart}>
+                <LaunchedApp services={launchResult.value} onStackIndexChange={setStackIndex} />
+              </ChartContext>
             </ErrorBoundary>
           ) : (
             <LaunchFailureScreen

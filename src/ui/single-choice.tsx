@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -30,16 +31,13 @@ export function SingleChoice<Value extends string>(props: SingleChoiceProps<Valu
       {!isLabelHidden && <Text variant="strong">{label}</Text>}
       <View style={styles.grid}>
         {options.map((option) => (
-          <View
+          <Option
             key={option.value}
-            style={[styles.cell, { width: `${Math.floor(1e4 / columnCount) / 100}%` }]}
-          >
-            <Option
-              option={option}
-              isChecked={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          </View>
+            option={option}
+            isChecked={option.value === value}
+            columnCount={columnCount}
+            onSelect={onChange}
+          />
         ))}
       </View>
     </View>
@@ -49,27 +47,31 @@ export function SingleChoice<Value extends string>(props: SingleChoiceProps<Valu
 interface OptionProps {
   option: ChoiceOption<string>;
   isChecked: boolean;
-  onPress(): void;
+  columnCount: number;
+  onSelect(value: string): void;
 }
 
-function Option({ option: { label, icon }, isChecked, onPress }: OptionProps) {
+const Option = memo(function Option({ option, isChecked, columnCount, onSelect }: OptionProps) {
+  const { value, label, icon } = option;
   const colors = useColors();
   const tone = isChecked ? 'onAction' : 'default';
   const backgroundColor = isChecked ? colors.action : colors.surface;
   return (
-    <Pressable
-      role="radio"
-      aria-checked={isChecked}
-      onPress={onPress}
-      style={({ pressed }) => [styles.option, { backgroundColor }, pressed && { opacity: PRESSED_OPACITY }]}
-    >
-      {icon && <Icon icon={icon} tone={tone} size={26} />}
-      <Text variant={icon ? 'label' : 'strong'} tone={tone} align="center">
-        {label}
-      </Text>
-    </Pressable>
+    <View style={[styles.cell, { width: `${Math.floor(1e4 / columnCount) / 100}%` }]}>
+      <Pressable
+        role="radio"
+        aria-checked={isChecked}
+        onPress={() => onSelect(value)}
+        style={({ pressed }) => [styles.option, { backgroundColor }, pressed && { opacity: PRESSED_OPACITY }]}
+      >
+        {icon && <Icon icon={icon} tone={tone} size={26} />}
+        <Text variant={icon ? 'label' : 'strong'} tone={tone} align="center">
+          {label}
+        </Text>
+      </Pressable>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { ListRow } from './list-row';
 import { spacing } from './tokens';
 import { useColors } from './use-colors';
+import { useOptimisticValue } from './use-optimistic-value';
 
 interface SwitchRowProps {
   title: string;
@@ -15,17 +16,18 @@ interface SwitchRowProps {
 /** The whole row is the switch, since Android's own is too small a target in a dashboard mount. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
-  const thumbColor = value ? colors.onAction : colors.secondaryText;
+  const [isOn, changeValue] = useOptimisticValue(value, onChange);
+  const thumbColor = isOn ? colors.onAction : colors.secondaryText;
   const indicator = (
-    <View style={[styles.track, { backgroundColor: value ? colors.action : colors.hairline }]}>
-      <View style={[styles.thumb, value && styles.checkedThumb, { backgroundColor: thumbColor }]} />
+    <View style={[styles.track, { backgroundColor: isOn ? colors.action : colors.hairline }]}>
+      <View style={[styles.thumb, isOn && styles.checkedThumb, { backgroundColor: thumbColor }]} />
     </View>
   );
   return (
     <Pressable
       role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
+      aria-checked={isOn}
+      onPress={() => changeValue(!isOn)}
       style={({ pressed }) => pressed && { backgroundColor: colors.surface }}
     >
       <ListRow {...rowProps} trailing={indicator} />

@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 import { BASELINE_OFFSET_EM, textVariants } from './tokens';
 import { type Tone, useToneColor } from './use-colors';
 
@@ -10,11 +15,14 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'default', align, style, ...props }: TextProps) {
   const color = useToneColor(tone);
-  const font = textVariants[variant];
-  const top = font.fontSize * BASELINE_OFFSET_EM;
-  return <NativeText {...props} style={[styles.text, font, { color, top, textAlign: align }, style]} />;
+  return <NativeText {...props} style={[variantStyles[variant], { color, textAlign: align }, style]} />;
 }
 
-const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'], includeFontPadding: false },
-});
+function createVariantStyle(font: { fontSize: number }): TextStyle {
+  const top = font.fontSize * BASELINE_OFFSET_EM;
+  return { ...font, top, fontVariant: ['tabular-nums'], includeFontPadding: false };
+}
+
+const variantStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(textVariants).map(([name, font]) => [name, createVariantStyle(font)])),
+);

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { startTransition, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -12,7 +12,8 @@ import { ColorsContext } from './use-colors';
 
 type ToastParams = ToastConfigParams<{ action?: Action }>;
 
-const SLIDE_DURATION_MS = 150;
+/** On Android the library animates on the JavaScript thread, which is busy redrawing after a write. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
@@ -26,7 +27,7 @@ export function showErrorToast(message: string): void {
 
 function showToast(type: 'success' | 'error', message: string, action?: Action): void {
   const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  startTransition(() => Toast.show({ type, text1: message, visibilityTime, props: { action } }));
+  Toast.show({ type, text1: message, visibilityTime, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -48,7 +49,7 @@ export function ToastHost({ stackIndex }: { stackIndex: number }) {
   return (
     <Toast
       config={{ success: renderBar, error: renderBar }}
-      animationConfig={{ type: 'timing', duration: SLIDE_DURATION_MS }}
+      animationConfig={NO_ANIMATION}
       position="top"
       topOffset={insets.top + spacing.xs}
     />

@@ -88,6 +88,15 @@ test('an expense moves to an earlier date, and never to a future one', async ({ 
   await expect(getRow(drive, 'Sun, Feb 28 -$80')).toBeVisible();
 });
 
+test("the header follows the expense's date", async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
+  await tapButton(drive, 'Add expense');
+
+  await tapButton(drive, 'Previous day');
+
+  await expect(drive.app.getByText('Sunday, February 28')).toBeVisible();
+});
+
 test('Undo restores a deleted expense', async ({ openDrive }) => {
   const seed = startAppWithNetOf500();
   addExpense(seed, 'wash', 80);

@@ -55,6 +55,18 @@ test('the month view steps back to the total of an earlier month', async ({ open
   await expectFigure(drive, 'Net for the month', '-$280');
 });
 
+test('the total is still there after scrolling to old days and back', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startAppWithWashes(50), language: 'en' });
+  await openTab(drive, 'History');
+  await getRow(drive, 'Mon, Mar 1').hover();
+  await drive.page.mouse.wheel(0, 1500);
+  await expect(getRow(drive, 'Wed, Feb 10')).toBeInViewport();
+
+  await drive.page.mouse.wheel(0, -4000);
+
+  await expect(drive.app.getByText('-$300')).toBeInViewport();
+});
+
 test('a past day without a plan takes a plan and then a trip', async ({ openDrive }) => {
   const drive = await openDrive({ seed: startAppWithWashes(2), language: 'en' });
   const { plan } = drive.messages.today;

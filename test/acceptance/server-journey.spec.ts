@@ -3,8 +3,16 @@ import { startDevServer } from '../../dev/server/start-dev-server';
 import { MS_PER_DAY } from '../../src/domain/units';
 import { createManualClock } from '../stand-ins/manual-clock';
 import { startAppAfterTrial } from '../support/account';
+import { startPlannedApp } from '../support/driver';
 import { createTestDatabase, type TestDatabase } from '../support/test-database';
-import { completeSignIn, deleteAllData, expectText, tapSettingsRow } from './support/account-flows';
+import {
+  completeSignIn,
+  deleteAllData,
+  expectText,
+  requestCode,
+  submitCode,
+  tapSettingsRow,
+} from './support/account-flows';
 import { exportCsv } from './support/books-flows';
 import { expectFigure } from './support/figures';
 import { expect, test } from './support/fixture';
@@ -96,4 +104,25 @@ test('through the real server: trial ends, sign in, pay, drive, new phone, resto
     await oldPhone.reloadPage();
     await expectText(oldPhone, 'You were signed out on this phone');
   });
+});
+
+test('a driver signs a lost phone out from a new one', async ({ openDrive }) => {
+  async function openSignedInPhone() {
+    const drive = await openDrive({ seed: startPlannedApp(), language: 'en', backend });
+    await tapSettingsRow(drive, drive.messages.account.signIn.title);
+    await requestCode(drive, 'lost-phone@example.com');
+    await submitCode(drive, await readMailedCode());
+    await expectText(drive, drive.messages.account.signIn.done);
+    return drive;
+  }
+  const lostPhone = await openSignedInPhone();
+  const newPhone = await openSignedInPhone();
+
+  await tapSettingsRow(newPhone, newPhone.messages.account.accountAndBackup);
+  await tapButton(newPhone, 'Sign out other phones');
+  await tapButton(newPhone, 'Sign them out');
+  await expectText(newPhone, 'Your other phones are signed out');
+
+  await lostPhone.reloadPage();
+  await expectText(lostPhone, 'You were signed out on this phone');
 });

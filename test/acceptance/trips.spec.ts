@@ -1,6 +1,6 @@
 import { fromPesos } from '../../src/domain/money';
 import { START_DATE, startCapturingApp, startPlannedApp, takeOffer } from '../support/driver';
-import { fillNewTrip, getRow } from './support/books-flows';
+import { fillNewTrip, getRow, selectOption } from './support/books-flows';
 import { expectFigure } from './support/figures';
 import { expect, test } from './support/fixture';
 import { fillField, tapButton } from './support/flows';
@@ -59,6 +59,18 @@ test('Undo restores a deleted trip', async ({ openDrive }) => {
   await tapButton(drive, 'Undo');
 
   await expectFigure(drive, 'Net so far', '$76');
+});
+
+test('a trip that is removed while its screen is open is reported', async ({ openDrive }) => {
+  const seed = await startAppWithTrip();
+  // Stands in for a sync that brings another phone's deletion.
+  seed.ports.database.execute('CREATE TRIGGER removeTrip AFTER INSERT ON trips BEGIN DELETE FROM trips; END');
+  const drive = await openDrive({ seed, language: 'en' });
+  await getRow(drive, '$100').click();
+
+  await selectOption(drive, '$20');
+
+  await expect(drive.app.getByRole('alert')).toContainText('This record no longer exists');
 });
 
 test('Close day corrects its summary as the real payout and distance are typed', async ({ openDrive }) => {

@@ -8,6 +8,7 @@ import {
   fillNewTrip,
   getRow,
   goBack,
+  openListRow,
   openTab,
   selectOption,
 } from './support/books-flows';
@@ -198,8 +199,7 @@ async function expectCsv(drive: Drive) {
   expect(sumColumn(rows, 'Kilometres')).toBe(349.5);
 }
 
-const openTrip = (drive: Drive, fare: string) =>
-  getRow(drive, drive.messages.common.records.trip(fare)).click();
+const openTrip = (drive: Drive, fare: string) => openListRow(drive, drive.messages.common.records.trip(fare));
 
 async function stopSession(drive: Drive) {
   await tapButton(drive, 'Stop session');

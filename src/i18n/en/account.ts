@@ -54,6 +54,13 @@ export const account: Messages['account'] = {
     revoked: 'You were signed out on this phone',
     revokedMessage: 'Your data is still here. Sign in again to back it up.',
   },
+  signOutOthers: {
+    title: 'Sign out other phones',
+    question: 'Sign out your other phones?',
+    message: 'Use this if you lost or sold a phone. You stay signed in on this one.',
+    confirm: 'Sign them out',
+    done: 'Your other phones are signed out',
+  },
   paywall: {
     title: 'Subscription',
     monthlyPrice: 'Monthly price',

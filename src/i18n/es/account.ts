@@ -51,6 +51,13 @@ export const account = {
     revoked: 'Se cerró tu sesión en este teléfono',
     revokedMessage: 'Tus datos siguen aquí. Vuelve a entrar para respaldarlos.',
   },
+  signOutOthers: {
+    title: 'Desconectar otros teléfonos',
+    question: '¿Cerrar tu sesión en los demás teléfonos?',
+    message: 'Úsalo si perdiste o vendiste un teléfono. En este, tu sesión sigue abierta.',
+    confirm: 'Desconectar',
+    done: 'Desconectaste los demás teléfonos',
+  },
   paywall: {
     title: 'Suscripción',
     monthlyPrice: 'Precio al mes',

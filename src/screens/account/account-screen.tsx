@@ -9,6 +9,7 @@ import { useServices } from '../shared/use-services';
 import { BackupFailureNotice, CorruptBackupNotice } from './backup-notices';
 import { BackupProgress } from './backup-progress';
 import { describeBackup } from './descriptions';
+import { SignOutOthersRow } from './sign-out-others-row';
 import { SignOutRow } from './sign-out-row';
 import { SubscriptionRows } from './subscription-rows';
 import { useAccountEmail, useBackupStatus } from './use-account-data';
@@ -37,6 +38,7 @@ export function AccountScreen() {
       <View>
         <ListRow icon={CloudUpload} title={backup.title} subtitle={describeBackup(status, localization)} />
         <SubscriptionRows />
+        <SignOutOthersRow />
         <SignOutRow />
       </View>
     </Screen>

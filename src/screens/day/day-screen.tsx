@@ -1,42 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import type { LocalDate } from '../../domain/local-date';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
+import { ScreenBody } from '../../ui/screen-body';
 import type { ScreenProps } from '../navigation/routes';
-import { joinDetails } from '../shared/join-details';
 import { RecordList } from '../shared/record-list';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
 import { CorrectionActions } from './correction-actions';
 import { DaySummary } from './day-summary';
 
-export function DayScreen({ navigation, route }: ScreenProps<'Day'>) {
+export function DayScreen({ route }: ScreenProps<'Day'>) {
   const { date } = route.params;
-  const { messages, formatDateTitle, formatDistance, formatDuration } = useLocalization();
-  const { books, common, today } = messages;
-  const day = useServiceData(({ days }) => days.getDay(date), [date]);
-  const { plan, totals } = day;
+  const { formatDateTitle } = useLocalization();
+  return (
+    <RouteFrame title={formatDateTitle(date, 'long')} headerAction={<EditPlanButton date={date} />}>
+      <DayDetails date={date} />
+    </RouteFrame>
+  );
+}
 
-  const openPlan = () => navigation.navigate('PlanDay', { date });
-  const openCloseDay = () => navigation.navigate('CloseDay', { date });
+function EditPlanButton({ date }: { date: LocalDate }) {
+  const { navigate } = useNavigation();
+  const { today } = useLocalization().messages;
+  const hasPlan = useServiceData(({ plans }) => plans.findPlan(date) !== null, [date]);
+  const openPlan = () => navigate('PlanDay', { date });
+  return hasPlan && <IconButton icon={Pencil} tone="action" label={today.editPlan} onPress={openPlan} />;
+}
+
+function DayDetails({ date }: { date: LocalDate }) {
+  const { navigate } = useNavigation();
+  const { books, common } = useLocalization().messages;
+  const day = useServiceData(({ days }) => days.getDay(date), [date]);
+  const openCloseDay = () => navigate('CloseDay', { date });
 
   return (
-    <Screen
+    <ScreenBody
       hasOwnScroll
-      title={formatDateTitle(date, 'long')}
-      subtitle={joinDetails([
-        totals.workedMs > 0 && formatDuration(totals.workedMs),
-        totals.distanceMetres > 0 && formatDistance(totals.distanceMetres),
-      ])}
-      headerAction={
-        plan && <IconButton icon={Pencil} tone="action" label={today.editPlan} onPress={openPlan} />
-      }
-      footer={plan?.closedAt === null && <Button label={common.closeDay} onPress={openCloseDay} />}
+      footer={day.plan?.closedAt === null && <Button label={common.closeDay} onPress={openCloseDay} />}
     >
       <RecordList day={day} emptyMessage={books.day.noRecords}>
         <DaySummary day={day} />
         <CorrectionActions day={day} />
       </RecordList>
-    </Screen>
+    </ScreenBody>
   );
 }

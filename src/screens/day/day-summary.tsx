@@ -1,9 +1,11 @@
+import Route from 'lucide-react-native/icons/route';
 import { View } from 'react-native';
 import type { Day } from '../../domain/day';
 import type { GoalProgress } from '../../domain/goal';
 import type { Localization } from '../../i18n/localization';
 import { SectionHeading } from '../../ui/section-heading';
 import { StatusLine } from '../../ui/status-line';
+import { joinDetails } from '../shared/join-details';
 import { useLocalization } from '../shared/use-localization';
 import { DayBreakdown } from './day-breakdown';
 import { getGoalStatus } from './goal-status';
@@ -15,6 +17,10 @@ export function DaySummary({ day }: { day: Day }) {
   const { books } = localization.messages;
   const { totals, progress } = day;
   const { messageKey, icon, tone } = getGoalStatus(day);
+  const workDone = joinDetails([
+    totals.workedMs > 0 && localization.formatDuration(totals.workedMs),
+    totals.distanceMetres > 0 && localization.formatDistance(totals.distanceMetres),
+  ]);
 
   return (
     <>
@@ -27,6 +33,7 @@ export function DaySummary({ day }: { day: Day }) {
         title={books.day[messageKey]}
         detail={progress ? describeGoal(progress, localization) : undefined}
       />
+      {workDone ? <StatusLine icon={Route} tone="secondary" title={workDone} /> : null}
       <View>
         <SectionHeading title={books.day.breakdown} />
         <DayBreakdown day={day} />

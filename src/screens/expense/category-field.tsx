@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../domain/expense';
-import { SingleChoice } from '../../ui/single-choice';
+import { OptimisticChoice } from '../../ui/optimistic-choice';
 import { EXPENSE_ICONS } from '../shared/icons';
 import { useLocalization } from '../shared/use-localization';
 import type { ExpenseForm } from './use-expense-form';
@@ -26,7 +26,7 @@ export function CategoryField({ form }: { form: ExpenseForm }) {
   }
 
   return (
-    <SingleChoice
+    <OptimisticChoice
       isLabelHidden
       label={messages.books.expense.category}
       options={EXPENSE_CATEGORIES.map((value) => ({

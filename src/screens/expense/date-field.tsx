@@ -5,27 +5,32 @@ import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { shiftDate } from '../../domain/local-date';
+import { type LocalDate, shiftDate } from '../../domain/local-date';
 import { FieldError } from '../../ui/field-error';
 import { IconButton } from '../../ui/icon-button';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useOptimisticValue } from '../../ui/use-optimistic-value';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import type { ExpenseForm } from './use-expense-form';
 
-export function DateField({ form }: { form: ExpenseForm }) {
+export function DateField({ form, onChange }: { form: ExpenseForm; onChange(date: LocalDate): void }) {
   const { messages, formatDateTitle } = useLocalization();
   const labels = messages.books.expense;
   const { previous, next } = messages.history;
   const { expenses } = useServices();
   const { field, fieldState } = useController({ control: form.control, name: 'date' });
-  const laterDayCount = differenceInCalendarDays(parseISO(expenses.getLatestDate()), parseISO(field.value));
+  const [date, changeDate] = useOptimisticValue(field.value, (newDate) => {
+    field.onChange(newDate);
+    onChange(newDate);
+  });
+  const laterDayCount = differenceInCalendarDays(parseISO(expenses.getLatestDate()), parseISO(date));
   const hasLaterDate = laterDayCount > 0;
   const createStepAction = (label: string, dayCount: number) => ({
     label,
-    onPress: () => field.onChange(shiftDate(field.value, Math.min(dayCount, laterDayCount))),
+    onPress: () => changeDate(shiftDate(date, Math.min(dayCount, laterDayCount))),
   });
 
   return (
@@ -35,7 +40,7 @@ export function DateField({ form }: { form: ExpenseForm }) {
         <IconButton {...createStepAction(previous.week, -daysInWeek)} icon={ChevronsLeft} tone="action" />
         <View style={styles.stepper}>
           <Stepper
-            value={formatDateTitle(field.value, 'weekday')}
+            value={formatDateTitle(date, 'weekday')}
             previousAction={createStepAction(labels.previousDate, -1)}
             nextAction={hasLaterDate ? createStepAction(labels.nextDate, 1) : null}
           />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Expense, ReceiptUse } from '../../domain/expense';
@@ -7,17 +6,16 @@ import type { Centavos } from '../../domain/money';
 import { Button } from '../../ui/button';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 import { DayNetEffect } from './day-net-effect';
 import { ReceiptPrompt } from './receipt-prompt';
 import type { ExpenseDraft, ExpenseForm } from './use-expense-form';
 
 /** An unusual receipt is questioned on Save, since every amount looks like a top-up while it is half typed. */
 export function ExpenseFooter({ draft, form }: { draft: ExpenseDraft; form: ExpenseForm }) {
-  const navigation = useNavigation();
   const { books, common } = useLocalization().messages;
   const { days, expenses } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const [promptedAmount, setPromptedAmount] = useState<Centavos | null>(null);
 
   const findMismatch = (expense: Expense) =>
@@ -27,7 +25,7 @@ export function ExpenseFooter({ draft, form }: { draft: ExpenseDraft; form: Expe
   const mismatch = typedExpense?.amount === promptedAmount ? findMismatch(typedExpense) : null;
 
   function saveExpense(expense: Expense): void {
-    if (runWrite(() => expenses.saveExpense(expense), books.expense.saved)) navigation.goBack();
+    writeAndGoBack(() => expenses.saveExpense(expense), books.expense.saved);
   }
 
   const saveOrPrompt = form.handleSubmit((values) => {

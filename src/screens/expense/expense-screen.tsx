@@ -1,14 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { LocalDate } from '../../domain/local-date';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { MissingRecordScreen } from '../day/missing-record-screen';
 import type { ScreenProps } from '../navigation/routes';
 import { DiscardGuard } from '../shared/discard-guard';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 import { CategoryField } from './category-field';
 import { DateField } from './date-field';
 import { ExpenseFooter } from './expense-footer';
@@ -16,45 +17,47 @@ import { FuelFields } from './fuel-fields';
 import { type ExpenseDraft, useExpenseForm } from './use-expense-form';
 
 export function ExpenseScreen({ route }: ScreenProps<'Expense'>) {
-  const { books } = useLocalization().messages;
+  const { messages, formatDateTitle } = useLocalization();
   const { days, expenses } = useServices();
   const { id, date } = route.params;
   const [draft] = useState<ExpenseDraft | null>(() =>
     id ? expenses.findExpense(id) : { ...expenses.createDraft(), date: date ?? days.getCurrentDate() },
   );
-  return draft ? (
-    <ExpenseEditor draft={draft} isNew={!id} />
-  ) : (
-    <MissingRecordScreen title={books.expense.editTitle} />
+  const [chosenDate, setChosenDate] = useState<LocalDate | null>(null);
+  const title = id ? messages.books.expense.editTitle : messages.common.addExpense;
+
+  if (!draft) return <MissingRecordScreen title={title} />;
+  return (
+    <RouteFrame title={title} subtitle={formatDateTitle(chosenDate ?? draft.date, 'long')}>
+      <ExpenseEditor draft={draft} isNew={!id} onDateChange={setChosenDate} />
+    </RouteFrame>
   );
 }
 
-function ExpenseEditor({ draft, isNew }: { draft: ExpenseDraft; isNew: boolean }) {
-  const navigation = useNavigation();
-  const { messages, formatDateTitle } = useLocalization();
-  const labels = messages.books.expense;
+interface ExpenseEditorProps {
+  draft: ExpenseDraft;
+  isNew: boolean;
+  onDateChange(date: LocalDate): void;
+}
+
+function ExpenseEditor({ draft, isNew, onDateChange }: ExpenseEditorProps) {
+  const labels = useLocalization().messages.books.expense;
   const { expenses } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const form = useExpenseForm(draft);
 
   const deleteExpense = () =>
-    form.runUnguarded(() => {
-      if (runWrite(() => expenses.deleteExpense(draft.id), labels.deleted)) navigation.goBack();
-    });
+    form.runUnguarded(() => writeAndGoBack(() => expenses.deleteExpense(draft.id), labels.deleted));
 
   return (
-    <Screen
-      title={isNew ? messages.common.addExpense : labels.editTitle}
-      subtitle={formatDateTitle(form.values.date ?? draft.date, 'long')}
-      footer={<ExpenseFooter draft={draft} form={form} />}
-    >
+    <ScreenBody footer={<ExpenseFooter draft={draft} form={form} />}>
       <CategoryField form={form} />
       <FormField control={form.control} name="amount" label={labels.amount} inputMode="decimal" prefix="$" />
       {form.values.category === 'fuel' && <FuelFields form={form} />}
-      <DateField form={form} />
+      <DateField form={form} onChange={onDateChange} />
       <FormField control={form.control} name="note" label={labels.optional(labels.note)} inputMode="text" />
       {!isNew && <Button variant="destructive" label={labels.delete} onPress={deleteExpense} />}
       <DiscardGuard form={form} />
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toLocalDate } from '../../domain/local-date';
 import { NEARBY_LIMITS } from '../../domain/stations/nearby-stations';
@@ -25,7 +25,8 @@ interface AreaResultsProps extends PriceChoiceProps {
   onRetry(): void;
 }
 
-export function AreaResults({ title, origin, hasRefreshFailed, onRetry, ...choice }: AreaResultsProps) {
+export const AreaResults = memo(function AreaResults(props: AreaResultsProps) {
+  const { title, origin, hasRefreshFailed, onRetry, ...choice } = props;
   const { messages, formatDate, formatDistance } = useLocalization();
   const { common, fuel } = messages;
   const { stations } = useServices();
@@ -79,7 +80,7 @@ export function AreaResults({ title, origin, hasRefreshFailed, onRetry, ...choic
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },

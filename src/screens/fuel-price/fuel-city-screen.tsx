@@ -7,19 +7,18 @@ import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 
 const MAX_QUERY_LENGTH = 60;
 
-export function FuelCityScreen({ navigation }: ScreenProps<'FuelCity'>) {
+export function FuelCityScreen() {
   const { messages, country } = useLocalization();
   const cityMessages = messages.fuel.city;
   const { stations } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const [query, setQuery] = useState('');
   const { data: searchCities } = useQuery({
     queryKey: ['citySearch', country],
@@ -29,7 +28,7 @@ export function FuelCityScreen({ navigation }: ScreenProps<'FuelCity'>) {
   const cities = searchCities?.(query);
 
   function chooseCity(city: City): void {
-    if (runWrite(() => stations.chooseCity(city))) navigation.goBack();
+    writeAndGoBack(() => stations.chooseCity(city));
   }
 
   return (

@@ -1,31 +1,46 @@
 import type { Centavos } from '../../domain/money';
-import type { ScreenProps } from '../navigation/routes';
+import { ScreenBody } from '../../ui/screen-body';
+import type { ScreenProps, StackParamList } from '../navigation/routes';
 import { useStepLabel } from '../onboarding/onboarding-step';
 import { DiscardGuard } from '../shared/discard-guard';
 import { joinDetails } from '../shared/join-details';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
 import { useServiceData } from '../shared/use-service-data';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWrite, useWriteAndGoBack } from '../shared/use-write';
 import { CurrentPricePanel } from './current-price-panel';
 import { ManualPriceForm } from './manual-price-form';
 import { SourceCredit } from './source-credit';
 import { StationFinder } from './station-finder';
 
-export function FuelPriceScreen({ navigation, route }: ScreenProps<'FuelPrice'>) {
-  const { fuelType } = route.params;
-  const { messages, country, parsers, formatMoney } = useLocalization();
-  const { settings } = useServices();
-  const runWrite = useWrite();
-  const currentPrice = useServiceData((services) => services.settings.findFuelPrice(fuelType), [fuelType]);
-  const form = useParsedForm({ price: parsers.fuelPrice }, { price: '' });
+export function FuelPriceScreen({ route }: ScreenProps<'FuelPrice'>) {
+  const { fuelType, isOnboardingStep = false } = route.params;
+  const { messages, country } = useLocalization();
   const stepLabel = useStepLabel('fuelPrice');
   const fuelName = messages.common.fuelTypes[country][fuelType];
 
+  return (
+    <RouteFrame title={messages.fuel.title} subtitle={joinDetails([isOnboardingStep && stepLabel, fuelName])}>
+      <FuelPriceChooser fuelType={fuelType} isOnboardingStep={isOnboardingStep} />
+    </RouteFrame>
+  );
+}
+
+function FuelPriceChooser({ fuelType, isOnboardingStep }: StackParamList['FuelPrice']) {
+  const { messages, parsers, formatMoney } = useLocalization();
+  const { settings } = useServices();
+  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
+  const currentPrice = useServiceData((services) => services.settings.findFuelPrice(fuelType), [fuelType]);
+  const form = useParsedForm({ price: parsers.fuelPrice }, { price: '' });
+
   function savePrice(price: Centavos, write: () => void): void {
-    if (runWrite(write, messages.fuel.saved(formatMoney(price)))) navigation.goBack();
+    const message = messages.fuel.saved(formatMoney(price));
+    // The first price ends onboarding, and Today then replaces this stack.
+    if (isOnboardingStep) runWrite(write, message);
+    else writeAndGoBack(write, message);
   }
 
   const saveManualPrice = form.handleSubmit(({ price }) =>
@@ -33,11 +48,7 @@ export function FuelPriceScreen({ navigation, route }: ScreenProps<'FuelPrice'>)
   );
 
   return (
-    <Screen
-      title={messages.fuel.title}
-      subtitle={joinDetails([!settings.isOnboarded() && stepLabel, fuelName])}
-      footer={<ManualPriceForm fuelType={fuelType} form={form} onSubmit={saveManualPrice} />}
-    >
+    <ScreenBody footer={<ManualPriceForm fuelType={fuelType} form={form} onSubmit={saveManualPrice} />}>
       {currentPrice && <CurrentPricePanel price={currentPrice} />}
       <StationFinder
         fuelType={fuelType}
@@ -47,6 +58,6 @@ export function FuelPriceScreen({ navigation, route }: ScreenProps<'FuelPrice'>)
       />
       <SourceCredit />
       <DiscardGuard form={form} />
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/stations/nearby-stations';
 import type { StationList } from '../../services/stations/stations';
 import { ListRow } from '../../ui/list-row';
-import { SingleChoice } from '../../ui/single-choice';
+import { OptimisticChoice } from '../../ui/optimistic-choice';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { joinDetails } from '../shared/join-details';
@@ -32,7 +32,7 @@ export function StationRows(props: RowProps) {
       {!props.currentPrice && <Text>{listMessages.instruction}</Text>}
       <TypicalPriceRow {...props} />
       <View style={styles.order}>
-        <SingleChoice
+        <OptimisticChoice
           isLabelHidden
           label={listMessages.order}
           options={orderOptions}

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getPeriodRange, type LocalDate } from '../../domain/local-date';
-import { screenListProps } from '../../ui/screen-list-props';
+import { ScreenList } from '../../ui/screen-list';
 import { SectionHeading } from '../../ui/section-heading';
 import { spacing } from '../../ui/tokens';
 import { useLocalization } from '../shared/use-localization';
@@ -19,7 +18,7 @@ interface DayListProps {
 export function DayList({ dates, onEndReached, children }: DayListProps) {
   const { formatDateTitle } = useLocalization();
 
-  function renderDate({ item: date, index }: { item: LocalDate; index: number }) {
+  function renderDate(date: LocalDate, index: number) {
     const newerDate = dates[index - 1];
     const startsMonthSection = !newerDate || newerDate > getPeriodRange('month', date).to;
     return (
@@ -35,14 +34,12 @@ export function DayList({ dates, onEndReached, children }: DayListProps) {
   }
 
   return (
-    <FlashList
-      data={dates}
-      keyExtractor={(date) => date}
+    <ScreenList
+      header={<View style={styles.header}>{children}</View>}
+      items={dates}
+      getKey={(date) => date}
       renderItem={renderDate}
       onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      {...screenListProps}
-      ListHeaderComponent={<View style={styles.header}>{children}</View>}
     />
   );
 }

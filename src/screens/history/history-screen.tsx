@@ -1,8 +1,7 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SingleChoice } from '../../ui/single-choice';
+import { OptimisticChoice } from '../../ui/optimistic-choice';
 import { PAGE_MARGIN, spacing } from '../../ui/tokens';
-import { useAfterPaint } from '../../ui/use-after-paint';
 import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
@@ -15,12 +14,11 @@ type ViewName = (typeof VIEWS)[number];
 export function HistoryScreen() {
   const { common, history } = useLocalization().messages;
   const [view, setView] = useState<ViewName>('days');
-  const deferredView = useAfterPaint(view);
 
   return (
     <Screen hasOwnScroll title={common.tabs.history}>
       <View style={styles.viewChoice}>
-        <SingleChoice
+        <OptimisticChoice
           isLabelHidden
           label={history.view}
           options={VIEWS.map((value) => ({ value, label: history.views[value] }))}
@@ -28,16 +26,16 @@ export function HistoryScreen() {
           onChange={setView}
         />
       </View>
-      <HistoryView view={deferredView} />
+      <HistoryView view={view} />
     </Screen>
   );
 }
 
-const HistoryView = memo(function HistoryView({ view }: { view: ViewName }) {
+function HistoryView({ view }: { view: ViewName }) {
   const latestDate = useServiceData(({ expenses }) => expenses.getLatestDate(), []);
   if (view === 'days') return <RecentDays latestDate={latestDate} />;
   return <PeriodDays key={view} kind={view} latestDate={latestDate} />;
-});
+}
 
 const styles = StyleSheet.create({
   viewChoice: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md, paddingBottom: spacing.xs },

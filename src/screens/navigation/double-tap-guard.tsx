@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
@@ -13,7 +13,7 @@ export function DoubleTapGuard() {
       const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
       return () => {
         clearTimeout(timer);
-        setIsActive(true);
+        startTransition(() => setIsActive(true));
       };
     }, []),
   );

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, startTransition, useSyncExternalStore } from 'react';
+import { memo, startTransition } from 'react';
 import { AccountScreen } from '../account/account-screen';
 import { CloseDayScreen } from '../close-day/close-day-screen';
 import { DayScreen } from '../day/day-screen';
@@ -34,12 +34,15 @@ import { useNavigationTheme } from './use-navigation-theme';
 const Stack = createNativeStackNavigator<StackParamList>();
 
 interface RootNavigatorProps {
+  isOnboarded: boolean;
   onStackIndexChange(index: number): void;
 }
 
-export const RootNavigator = memo(function RootNavigator({ onStackIndexChange }: RootNavigatorProps) {
-  const { changes, settings } = useServices();
-  const isOnboarded = useSyncExternalStore(changes.subscribe, settings.isOnboarded);
+export const RootNavigator = memo(function RootNavigator({
+  isOnboarded,
+  onStackIndexChange,
+}: RootNavigatorProps) {
+  const { settings } = useServices();
   // A change of country clears only the fuel prices, so a driver who has a vehicle skips the introduction.
   const onboardingRouteName = settings.listVehicles().length > 0 ? 'OnboardingVehicle' : 'Welcome';
 

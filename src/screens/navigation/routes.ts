@@ -30,7 +30,7 @@ export type StackParamList = {
   Day: { date: LocalDate };
 
   Vehicle: { type: VehicleType };
-  FuelPrice: { fuelType: FuelType };
+  FuelPrice: { fuelType: FuelType; isOnboardingStep?: boolean };
   FuelCity: undefined;
   Thresholds: undefined;
   DrivingCosts: undefined;

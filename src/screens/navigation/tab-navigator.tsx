@@ -1,14 +1,8 @@
-import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
-import { radii, sizes, spacing } from '../../ui/tokens';
-import { useColors } from '../../ui/use-colors';
+import { TabBar } from '../../ui/tab-bar';
 import { HistoryScreen } from '../history/history-screen';
 import { SettingsScreen } from '../settings/settings-screen';
 import { ChangeVersionProvider } from '../shared/change-version-provider';
@@ -18,55 +12,34 @@ import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+const TAB_ROUTES = [
+  { name: 'Today', component: TodayScreen, labelKey: 'today', icon: Gauge },
+  { name: 'History', component: HistoryScreen, labelKey: 'history', icon: ChartColumn },
+  { name: 'Settings', component: SettingsScreen, labelKey: 'settings', icon: Settings },
+] as const;
+
 export function TabNavigator() {
-  const { tabs } = useLocalization().messages.common;
-  const height = sizes.target + spacing.xs + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
+      tabBar={(props) => <RouteTabBar {...props} />}
       screenLayout={({ children }) => <ChangeVersionProvider>{children}</ChangeVersionProvider>}
-      screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle: { height } }}
+      screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} options={createTabOptions(tabs.today, Gauge)} />
-      <Tab.Screen
-        name="History"
-        component={HistoryScreen}
-        options={createTabOptions(tabs.history, ChartColumn)}
-      />
-      <Tab.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions(tabs.settings, Settings)}
-      />
+      {TAB_ROUTES.map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
     </Tab.Navigator>
   );
 }
 
-function createTabOptions(label: string, icon: LucideIcon): BottomTabNavigationOptions {
-  return {
-    tabBarAccessibilityLabel: label,
-    tabBarIcon: ({ focused }) => <TabIcon icon={icon} isFocused={focused} />,
-    tabBarLabel: ({ focused }) => (
-      <Text variant="label" tone={focused ? 'action' : 'secondary'} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-    ),
-  };
+function RouteTabBar({ state, navigation }: BottomTabBarProps) {
+  const labels = useLocalization().messages.common.tabs;
+  const tabs = TAB_ROUTES.map(({ name, labelKey, icon }, index) => ({
+    key: name,
+    label: labels[labelKey],
+    icon,
+    isSelected: index === state.index,
+    onPress: () => navigation.navigate(name),
+  }));
+  return <TabBar tabs={tabs} />;
 }
-
-function TabIcon({ icon, isFocused }: { icon: LucideIcon; isFocused: boolean }) {
-  const colors = useColors();
-  return (
-    <View style={[styles.plate, isFocused && { backgroundColor: colors.action }]}>
-      <Icon icon={icon} tone={isFocused ? 'onAction' : 'secondary'} size={20} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  plate: {
-    width: sizes.minTarget,
-    alignItems: 'center',
-    paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-  },
-});

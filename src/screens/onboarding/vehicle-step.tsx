@@ -1,15 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { SingleChoice } from '../../ui/single-choice';
-import type { ScreenProps } from '../navigation/routes';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { useWrite } from '../shared/use-write';
 import { useVehicleOptions } from '../vehicle/use-vehicle-options';
 import { useVehicleForm, VehicleFields } from '../vehicle/vehicle-form';
-import { OnboardingStep } from './onboarding-step';
+import { useStepLabel } from './onboarding-step';
 
-export function VehicleStep({ navigation }: ScreenProps<'OnboardingVehicle'>) {
-  const text = useLocalization().messages.onboarding.vehicle;
+export function VehicleStep() {
+  const { title } = useLocalization().messages.onboarding.vehicle;
+  const stepLabel = useStepLabel('vehicle');
+  return (
+    <RouteFrame title={title} subtitle={stepLabel}>
+      <FirstVehicleForm />
+    </RouteFrame>
+  );
+}
+
+function FirstVehicleForm() {
+  const navigation = useNavigation();
+  const { common, onboarding } = useLocalization().messages;
   const { settings } = useServices();
   const runWrite = useWrite();
   const vehicleOptions = useVehicleOptions();
@@ -18,13 +32,18 @@ export function VehicleStep({ navigation }: ScreenProps<'OnboardingVehicle'>) {
 
   const saveVehicle = form.handleSubmit((values) => {
     if (!runWrite(() => settings.saveVehicle({ type, ...values }))) return;
-    navigation.navigate('FuelPrice', { fuelType: values.fuelType });
+    navigation.navigate('FuelPrice', { fuelType: values.fuelType, isOnboardingStep: true });
   });
 
   return (
-    <OnboardingStep name="vehicle" onContinue={saveVehicle}>
-      <SingleChoice label={text.type} options={vehicleOptions} value={type} onChange={setType} />
+    <ScreenBody footer={<Button label={common.continue} onPress={saveVehicle} />}>
+      <SingleChoice
+        label={onboarding.vehicle.type}
+        options={vehicleOptions}
+        value={type}
+        onChange={setType}
+      />
       <VehicleFields form={form} type={type} onSubmit={saveVehicle} />
-    </OnboardingStep>
+    </ScreenBody>
   );
 }

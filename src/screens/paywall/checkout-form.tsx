@@ -6,7 +6,7 @@ import { useSingleFieldForm } from '../account/use-single-field-form';
 import { FormField } from '../shared/form-field';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { PaywallLayout } from './paywall-layout';
+import { PaywallBody } from './paywall-body';
 import { RestorePurchaseButton } from './restore-purchase-button';
 import { useMonthlyPrice } from './use-monthly-price';
 
@@ -17,7 +17,7 @@ export function CheckoutForm({ accountEmail }: { accountEmail: string }) {
   const { runAction, isBusy } = useServerAction(useServices().entitlement.openCheckout);
 
   return (
-    <PaywallLayout
+    <PaywallBody
       footer={
         <Button
           label={paywall.subscribe}
@@ -34,6 +34,6 @@ export function CheckoutForm({ accountEmail }: { accountEmail: string }) {
         hint={paywall.payerEmailHint}
       />
       <RestorePurchaseButton />
-    </PaywallLayout>
+    </PaywallBody>
   );
 }

@@ -3,7 +3,7 @@ import { Button } from '../../ui/button';
 import { useRestorePurchase } from '../account/use-restore-purchase';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { PaywallLayout } from './paywall-layout';
+import { PaywallBody } from './paywall-body';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -20,7 +20,7 @@ export function PendingPayment() {
   });
 
   return (
-    <PaywallLayout
+    <PaywallBody
       footer={<Button label={subscription.checkPayment} isBusy={isBusy} onPress={restorePurchase} />}
     />
   );

@@ -1,43 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
 import type { LocalDate } from '../../domain/local-date';
 import { succeed } from '../../domain/result';
 import type { VehicleType } from '../../domain/vehicle';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
 import type { ScreenProps } from '../navigation/routes';
 import { DiscardGuard } from '../shared/discard-guard';
 import { FormChoice } from '../shared/form-choice';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
 import { useServiceData } from '../shared/use-service-data';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 import { useVehicleOptions } from '../vehicle/use-vehicle-options';
 import { RequiredRateSign } from './required-rate-sign';
 
-export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
+export function PlanDayScreen({ route }: ScreenProps<'PlanDay'>) {
   const { date } = route.params;
   const { messages, formatDateTitle } = useLocalization();
+  return (
+    <RouteFrame title={messages.today.plan.title} subtitle={formatDateTitle(date, 'long')}>
+      <PlanForm date={date} />
+    </RouteFrame>
+  );
+}
+
+function PlanForm({ date }: { date: LocalDate }) {
+  const navigation = useNavigation();
+  const { messages } = useLocalization();
   const text = messages.today.plan;
   const { plans } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const vehicleOptions = useVehicleOptions();
   const form = usePlanForm(date);
   const { goalNet, plannedHours, vehicleType = 'car' } = form.values;
   const fuelRate = useServiceData(({ settings }) => settings.findFuelRate(vehicleType), [vehicleType]);
 
-  const savePlan = form.handleSubmit((values) => {
-    if (runWrite(() => plans.savePlan({ date, ...values }))) navigation.goBack();
-  });
+  const savePlan = form.handleSubmit((values) => writeAndGoBack(() => plans.savePlan({ date, ...values })));
   const openVehicle = () => navigation.navigate('Vehicle', { type: vehicleType });
   const mainAction = fuelRate
     ? { label: text.save, onPress: savePlan }
     : { label: text.setUpVehicle[vehicleType], onPress: openVehicle };
 
   return (
-    <Screen title={text.title} subtitle={formatDateTitle(date, 'long')} footer={<Button {...mainAction} />}>
+    <ScreenBody footer={<Button {...mainAction} />}>
       <RequiredRateSign date={date} goalNet={goalNet} plannedHours={plannedHours} />
       <Columns>
         <FormField
@@ -63,7 +73,7 @@ export function PlanDayScreen({ navigation, route }: ScreenProps<'PlanDay'>) {
       </Text>
       <FormChoice control={form.control} name="vehicleType" label={text.vehicle} options={vehicleOptions} />
       <DiscardGuard form={form} />
-    </Screen>
+    </ScreenBody>
   );
 }
 

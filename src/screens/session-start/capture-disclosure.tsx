@@ -12,20 +12,19 @@ import { useCaptureRequest } from './use-capture-request';
 /** The prominent disclosure that Google Play asks of an app that reads the screen. */
 export function CaptureDisclosure() {
   const text = useLocalization().messages.session;
-  const navigation = useNavigation();
-  const captureRequest = useCaptureRequest();
-  const requestCapture = () => captureRequest.mutate(undefined, { onSuccess: () => navigation.goBack() });
-
   return (
-    <Screen
-      title={text.start}
-      footer={
-        <Button label={text.disclosure.accept} isBusy={captureRequest.isPending} onPress={requestCapture} />
-      }
-    >
+    <Screen title={text.start} footer={<AcceptButton />}>
       <SignMessage icon={ScanText} {...text.disclosure.purpose} />
       <Explanation icon={Smartphone} {...text.disclosure.wholeScreen} />
       <Explanation icon={LockKeyhole} {...text.disclosure.sideEffects} />
     </Screen>
   );
+}
+
+function AcceptButton() {
+  const { disclosure } = useLocalization().messages.session;
+  const navigation = useNavigation();
+  const captureRequest = useCaptureRequest();
+  const requestCapture = () => captureRequest.mutate(undefined, { onSuccess: () => navigation.goBack() });
+  return <Button label={disclosure.accept} isBusy={captureRequest.isPending} onPress={requestCapture} />;
 }

@@ -1,21 +1,30 @@
 import { allowBlank } from '../../domain/input/parsers';
 import { ZERO_CENTAVOS } from '../../domain/money';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
-import type { ScreenProps } from '../navigation/routes';
 import { DiscardGuard } from '../shared/discard-guard';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 
-export function DrivingCostsScreen({ navigation }: ScreenProps<'DrivingCosts'>) {
+export function DrivingCostsScreen() {
+  const { title } = useLocalization().messages.settings.drivingCosts;
+  return (
+    <RouteFrame title={title}>
+      <DrivingCostsForm />
+    </RouteFrame>
+  );
+}
+
+function DrivingCostsForm() {
   const { messages, parsers, formatFieldValue, formatMoneyField } = useLocalization();
   const labels = messages.settings.drivingCosts;
   const { plans, settings } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const { fixedCost, withheldPercent } = settings.getPreferences();
   const fieldParsers = {
     fixedCost: allowBlank(parsers.amountOrZero, ZERO_CENTAVOS),
@@ -26,13 +35,13 @@ export function DrivingCostsScreen({ navigation }: ScreenProps<'DrivingCosts'>) 
     withheldPercent: withheldPercent > 0 ? formatFieldValue(withheldPercent) : '',
   });
 
-  const saveCosts = form.handleSubmit((costs) => {
-    if (runWrite(() => plans.saveDrivingCosts(costs), labels.saved)) navigation.goBack();
-  });
+  const saveCosts = form.handleSubmit((costs) =>
+    writeAndGoBack(() => plans.saveDrivingCosts(costs), labels.saved),
+  );
 
   const fieldProps = { control: form.control, inputMode: 'decimal', placeholder: '0' } as const;
   return (
-    <Screen title={labels.title} footer={<Button label={messages.common.save} onPress={saveCosts} />}>
+    <ScreenBody footer={<Button label={messages.common.save} onPress={saveCosts} />}>
       <Text tone="secondary">{labels.introduction}</Text>
       <FormField
         {...fieldProps}
@@ -49,6 +58,6 @@ export function DrivingCostsScreen({ navigation }: ScreenProps<'DrivingCosts'>) 
         suffix="%"
       />
       <DiscardGuard form={form} />
-    </Screen>
+    </ScreenBody>
   );
 }

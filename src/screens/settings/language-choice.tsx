@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from '../../domain/countries';
-import { SingleChoice } from '../../ui/single-choice';
+import { OptimisticChoice } from '../../ui/optimistic-choice';
 import { useLocalization } from '../shared/use-localization';
 import { usePreferences } from './use-preferences';
 
@@ -10,7 +10,7 @@ export function LanguageChoice() {
   const { messages, language } = useLocalization();
   const { savePreferences } = usePreferences();
   return (
-    <SingleChoice
+    <OptimisticChoice
       isLabelHidden
       label={messages.settings.language}
       options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}

@@ -1,20 +1,31 @@
 import { allowBlank } from '../../domain/input/parsers';
 import { ZERO_CENTAVOS } from '../../domain/money';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
-import type { ScreenProps } from '../navigation/routes';
 import { DiscardGuard } from '../shared/discard-guard';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
-import { usePreferences } from './use-preferences';
+import { useServices } from '../shared/use-services';
+import { useWriteAndGoBack } from '../shared/use-write';
 
-export function ThresholdsScreen({ navigation }: ScreenProps<'Thresholds'>) {
+export function ThresholdsScreen() {
+  const { title } = useLocalization().messages.settings.thresholds;
+  return (
+    <RouteFrame title={title}>
+      <ThresholdsForm />
+    </RouteFrame>
+  );
+}
+
+function ThresholdsForm() {
   const { messages, parsers, formatMoneyField } = useLocalization();
   const labels = messages.settings.thresholds;
-  const { preferences, savePreferences } = usePreferences();
-  const { minNetPerHour, minNetPerKm, minNet } = preferences.thresholds;
+  const { settings } = useServices();
+  const writeAndGoBack = useWriteAndGoBack();
+  const { minNetPerHour, minNetPerKm, minNet } = settings.getPreferences().thresholds;
   const parseMinimum = allowBlank(parsers.amountOrZero, ZERO_CENTAVOS);
   const form = useParsedForm(
     { minNetPerHour: parseMinimum, minNetPerKm: parseMinimum, minNet: parseMinimum },
@@ -25,13 +36,13 @@ export function ThresholdsScreen({ navigation }: ScreenProps<'Thresholds'>) {
     },
   );
 
-  const saveThresholds = form.handleSubmit((thresholds) => {
-    if (savePreferences({ thresholds }, labels.saved)) navigation.goBack();
-  });
+  const saveThresholds = form.handleSubmit((thresholds) =>
+    writeAndGoBack(() => settings.savePreferences({ thresholds }), labels.saved),
+  );
 
   const fieldProps = { control: form.control, inputMode: 'decimal', prefix: '$', placeholder: '0' } as const;
   return (
-    <Screen title={labels.title} footer={<Button label={messages.common.save} onPress={saveThresholds} />}>
+    <ScreenBody footer={<Button label={messages.common.save} onPress={saveThresholds} />}>
       <Text tone="secondary">{labels.introduction}</Text>
       <FormField
         {...fieldProps}
@@ -42,6 +53,6 @@ export function ThresholdsScreen({ navigation }: ScreenProps<'Thresholds'>) {
       <FormField {...fieldProps} name="minNetPerKm" label={labels.minNetPerKm} />
       <FormField {...fieldProps} name="minNet" label={labels.minNet} />
       <DiscardGuard form={form} />
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -10,8 +10,6 @@ export function usePreferences() {
   const runWrite = useWrite();
   return {
     preferences: useServiceData(settings.getPreferences, []),
-    /** Returns whether the changes were saved. */
-    savePreferences: (changes: PreferenceChanges, successMessage?: string) =>
-      runWrite(() => settings.savePreferences(changes), successMessage),
+    savePreferences: (changes: PreferenceChanges) => runWrite(() => settings.savePreferences(changes)),
   };
 }

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContext, type ReactNode, startTransition, useCallback, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useState } from 'react';
+import { followChanges } from './follow-changes';
 import { useServices } from './use-services';
 
 export const ChangeVersionContext = createContext<number | null>(null);
@@ -8,15 +9,6 @@ export const ChangeVersionContext = createContext<number | null>(null);
 export function ChangeVersionProvider({ children }: { children: ReactNode }) {
   const { changes } = useServices();
   const [version, setVersion] = useState(changes.getVersion);
-
-  useFocusEffect(
-    useCallback(() => {
-      // A transition, so that reading again never delays the navigation that answers a tap.
-      const updateVersion = () => startTransition(() => setVersion(changes.getVersion()));
-      updateVersion();
-      return changes.subscribe(updateVersion);
-    }, [changes]),
-  );
-
+  useFocusEffect(useCallback(() => followChanges(changes, setVersion), [changes]));
   return <ChangeVersionContext value={version}>{children}</ChangeVersionContext>;
 }

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../domain/day';
 import type { Expense } from '../../domain/expense';
 import type { Trip } from '../../domain/trip';
-import { screenListProps } from '../../ui/screen-list-props';
+import { ScreenList } from '../../ui/screen-list';
 import { SectionHeading } from '../../ui/section-heading';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -27,28 +26,22 @@ export function RecordList({ day, emptyMessage, children }: RecordListProps) {
     [day],
   );
 
-  return (
-    <FlashList
-      data={records}
-      keyExtractor={(record) => record.id}
-      renderItem={renderRecord}
-      {...screenListProps}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          <View>
-            <SectionHeading title={common.records.title} />
-            {day.totals.costs.fuel > 0 && <FuelMethodLine day={day} />}
-          </View>
-        </View>
-      }
-      ListEmptyComponent={<Text tone="secondary">{emptyMessage}</Text>}
-    />
+  const header = (
+    <View style={styles.header}>
+      {children}
+      <View>
+        <SectionHeading title={common.records.title} />
+        {day.totals.costs.fuel > 0 && <FuelMethodLine day={day} />}
+        {records.length === 0 && <Text tone="secondary">{emptyMessage}</Text>}
+      </View>
+    </View>
   );
+
+  return <ScreenList header={header} items={records} getKey={({ id }) => id} renderItem={renderRecord} />;
 }
 
-function renderRecord({ item }: { item: Trip | Expense }) {
-  return 'category' in item ? <ExpenseRow expense={item} /> : <TripRow trip={item} />;
+function renderRecord(record: Trip | Expense) {
+  return 'category' in record ? <ExpenseRow expense={record} /> : <TripRow trip={record} />;
 }
 
 const styles = StyleSheet.create({

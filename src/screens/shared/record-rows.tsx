@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import { memo } from 'react';
 import { type Expense, isExpenseCharged } from '../../domain/expense';
 import { getTripOutcome, type Trip } from '../../domain/trip';
 import { MS_PER_MINUTE } from '../../domain/units';
@@ -10,7 +11,7 @@ import { useLocalization } from './use-localization';
 
 const CANCELLED_ICON = { icon: Ban, tone: 'secondary' } as const;
 
-export function TripRow({ trip }: { trip: Trip }) {
+export const TripRow = memo(function TripRow({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
   const { messages, formatMoney, formatTime, formatDistance, formatDuration } = useLocalization();
   const { records } = messages.common;
@@ -35,9 +36,9 @@ export function TripRow({ trip }: { trip: Trip }) {
       onPress={() => navigation.navigate('Trip', { id: trip.id })}
     />
   );
-}
+});
 
-export function ExpenseRow({ expense }: { expense: Expense }) {
+export const ExpenseRow = memo(function ExpenseRow({ expense }: { expense: Expense }) {
   const navigation = useNavigation();
   const { messages, country, formatMoney, formatDeduction } = useLocalization();
   const { records, expenseCategories } = messages.common;
@@ -54,4 +55,4 @@ export function ExpenseRow({ expense }: { expense: Expense }) {
       onPress={() => navigation.navigate('Expense', { id: expense.id })}
     />
   );
-}
+});

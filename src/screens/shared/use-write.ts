@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { NavigationContext, useNavigation } from '@react-navigation/native';
+import { startTransition, useContext } from 'react';
 import type { Undo } from '../../services/ledger/undo';
 import { showErrorToast, showSuccessToast } from '../../ui/toast';
 import { useLocalization } from './use-localization';
@@ -29,4 +29,15 @@ export function useWrite() {
   // A screen that is sliding out can still receive the second tap on its Save.
   return (write: Write, successMessage?: string) =>
     (navigation?.isFocused() ?? true) && runWrite(write, successMessage);
+}
+
+/** Like `useWrite`, and leaves the screen once the write is saved. */
+export function useWriteAndGoBack() {
+  const navigation = useNavigation();
+  const runWrite = useWrite();
+  // The navigator renders synchronously even in a transition, so only the toast is deferred.
+  return (write: Write, successMessage?: string) =>
+    startTransition(() => {
+      if (runWrite(write, successMessage)) navigation.goBack();
+    });
 }

@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '../../../contract/accounts';
 import { SignInCodeField } from '../../../contract/fields';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
 import { showSuccessToast } from '../../ui/toast';
 import { useServerAction } from '../account/use-server-action';
 import { useSingleFieldForm } from '../account/use-single-field-form';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 
@@ -32,10 +32,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
   const submitCode = form.handleSubmit(verification.runAction);
 
   return (
-    <Screen
-      title={signIn.title}
-      footer={<Button label={signIn.submit} isBusy={verification.isBusy} onPress={submitCode} />}
-    >
+    <ScreenBody footer={<Button label={signIn.submit} isBusy={verification.isBusy} onPress={submitCode} />}>
       <View accessible>
         <Text>{signIn.codeSent}</Text>
         <Text variant="strong">{email}</Text>
@@ -58,6 +55,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         />
         <Button label={signIn.changeEmail} variant="plain" onPress={onChangeEmail} />
       </View>
-    </Screen>
+    </ScreenBody>
   );
 }

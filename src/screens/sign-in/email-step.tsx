@@ -1,11 +1,11 @@
 import { EmailField } from '../../../contract/fields';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
 import { EMAIL_INPUT_PROPS } from '../account/email-input';
 import { useServerAction } from '../account/use-server-action';
 import { useSingleFieldForm } from '../account/use-single-field-form';
 import { FormField } from '../shared/form-field';
-import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 
@@ -26,10 +26,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
   const sendCode = form.handleSubmit(codeRequest.runAction);
 
   return (
-    <Screen
-      title={signIn.title}
-      footer={<Button label={signIn.sendCode} isBusy={codeRequest.isBusy} onPress={sendCode} />}
-    >
+    <ScreenBody footer={<Button label={signIn.sendCode} isBusy={codeRequest.isBusy} onPress={sendCode} />}>
       <Text>{signIn.introduction}</Text>
       <FormField
         {...form.fieldProps}
@@ -39,6 +36,6 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         onSubmitEditing={sendCode}
       />
       <Button label={signIn.privacy} variant="plain" onPress={privacyPage.runAction} />
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useAccountEmail } from '../account/use-account-data';
 import { useLeaveWhenDone } from '../account/use-leave-when-done';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { CodeStep } from './code-step';
@@ -13,12 +14,18 @@ export function SignInScreen() {
   const [request, setRequest] = useState({ email: '', isCodeSent: false });
   const accountEmail = useAccountEmail();
   const changeEmail = () => setRequest({ ...request, isCodeSent: false });
+  const showCodeStep = (email: string) => setRequest({ email, isCodeSent: true });
   useLeaveWhenDone(wasOnboarded && accountEmail !== null, signIn.done);
 
   if (!wasOnboarded && accountEmail !== null)
     return <RestoreStep email={accountEmail} onChangeEmail={changeEmail} />;
-  if (request.isCodeSent) return <CodeStep email={request.email} onChangeEmail={changeEmail} />;
   return (
-    <EmailStep initialEmail={request.email} onCodeSent={(email) => setRequest({ email, isCodeSent: true })} />
+    <RouteFrame title={signIn.title}>
+      {request.isCodeSent ? (
+        <CodeStep email={request.email} onChangeEmail={changeEmail} />
+      ) : (
+        <EmailStep initialEmail={request.email} onCodeSent={showCodeStep} />
+      )}
+    </RouteFrame>
   );
 }

@@ -3,10 +3,10 @@ import type { Launcher, LaunchFailure, LaunchResult } from '../../services/launc
 import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { ErrorState } from '../../ui/error-state';
-import { ScreenLayout } from '../../ui/screen-layout';
 import { showErrorToast } from '../../ui/toast';
 import { useLocalization } from '../shared/use-localization';
 import { useWrite } from '../shared/use-write';
+import { StartupScreen } from './startup-screen';
 
 interface LaunchFailureScreenProps {
   launcher: Launcher;
@@ -30,8 +30,7 @@ export function LaunchFailureScreen({ launcher, failure, onResult }: LaunchFailu
   }
 
   return (
-    <ScreenLayout
-      title={common.appName}
+    <StartupScreen
       footer={
         <>
           <Button label={common.retry} onPress={() => reportResult(launcher.retryLaunch())} />
@@ -49,6 +48,6 @@ export function LaunchFailureScreen({ launcher, failure, onResult }: LaunchFailu
           onCancel={() => setIsConfirming(false)}
         />
       )}
-    </ScreenLayout>
+    </StartupScreen>
   );
 }

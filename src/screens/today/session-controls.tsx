@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import { useSyncExternalStore } from 'react';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { useCaptureRequest } from '../session-start/use-capture-request';
 import { useLocalization } from '../shared/use-localization';
-import { useServiceData } from '../shared/use-service-data';
 import { useServices } from '../shared/use-services';
 import { useWrite } from '../shared/use-write';
 import { SessionStateLine } from './session-state-line';
@@ -12,10 +12,11 @@ import { SessionStateLine } from './session-state-line';
 export function SessionControls({ onStopped }: { onStopped(): void }) {
   const { navigate } = useNavigation();
   const text = useLocalization().messages.session;
-  const { session, days } = useServices();
+  const { changes, session, days } = useServices();
   const runWrite = useWrite();
   const captureRequest = useCaptureRequest();
-  const state = useServiceData(() => session.getState(), []);
+  // Not `useServiceData`: the buttons answer the tap before the rest of Today is read again.
+  const state = useSyncExternalStore(changes.subscribe, session.getState);
 
   function startSession(): void {
     const blocker = session.findStartBlocker();

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { listContentStyle } from '../../ui/screen-layout';
+import { ScreenList } from '../../ui/screen-list';
 import { Text } from '../../ui/text';
 import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../shared/screen';
@@ -34,12 +33,11 @@ export function WaitingOffersScreen({ navigation }: ScreenProps<'WaitingOffers'>
       footer={<Button label={text.discardAll} variant="secondary" onPress={discardAll} />}
       hasOwnScroll
     >
-      <FlashList
-        data={waitingOffers}
-        keyExtractor={(offer) => offer.id}
-        renderItem={({ item }) => <WaitingOfferRow judgedOffer={item} />}
-        contentContainerStyle={listContentStyle}
-        ListHeaderComponent={<Text tone="secondary">{text.instructions}</Text>}
+      <ScreenList
+        header={<Text tone="secondary">{text.instructions}</Text>}
+        items={waitingOffers}
+        getKey={({ id }) => id}
+        renderItem={(offer) => <WaitingOfferRow judgedOffer={offer} />}
       />
     </Screen>
   );

@@ -5,35 +5,42 @@ import { toPerHour, toPerKm } from '../../domain/rate';
 import type { Judgement } from '../../domain/verdict';
 import { describeReason } from '../../i18n/describe-reason';
 import { Button } from '../../ui/button';
+import { ScreenBody } from '../../ui/screen-body';
 import { StatusLine } from '../../ui/status-line';
 import { NetPanel } from '../day/net-panel';
 import { NetRates } from '../day/net-rates';
 import type { ScreenProps } from '../navigation/routes';
 import { VERDICT_ICONS } from '../shared/icons';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWriteAndGoBack } from '../shared/use-write';
 import { FixedPayoutNotice } from './fixed-payout-notice';
 import { TripFields, useTripForm } from './trip-fields';
 
-export function AddTripScreen({ navigation, route }: ScreenProps<'AddTrip'>) {
+export function AddTripScreen({ route }: ScreenProps<'AddTrip'>) {
   const { date } = route.params;
   const { messages, formatDateTitle } = useLocalization();
+  return (
+    <RouteFrame title={messages.common.addTrip} subtitle={formatDateTitle(date, 'long')}>
+      <AddTripForm date={date} />
+    </RouteFrame>
+  );
+}
+
+function AddTripForm({ date }: { date: LocalDate }) {
+  const { messages } = useLocalization();
   const { trips } = useServices();
-  const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const form = useTripForm();
   const judgedOffer = useJudgedOffer(date, form.values);
 
   const saveTrip = form.handleSubmit(() => {
-    if (judgedOffer && runWrite(() => trips.recordTrip(judgedOffer), messages.books.trip.saved))
-      navigation.goBack();
+    if (judgedOffer) writeAndGoBack(() => trips.recordTrip(judgedOffer), messages.books.trip.saved);
   });
 
   return (
-    <Screen
-      title={messages.common.addTrip}
-      subtitle={formatDateTitle(date, 'long')}
+    <ScreenBody
       footer={
         <>
           {judgedOffer && <VerdictLine judgement={judgedOffer} />}
@@ -44,7 +51,7 @@ export function AddTripScreen({ navigation, route }: ScreenProps<'AddTrip'>) {
       <FixedPayoutNotice date={date} />
       <TripFields form={form} />
       {judgedOffer && <OfferPanel judgement={judgedOffer} />}
-    </Screen>
+    </ScreenBody>
   );
 }
 

@@ -1,35 +1,42 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Trip } from '../../domain/trip';
 import { Button } from '../../ui/button';
 import { CautionNotice } from '../../ui/caution-notice';
+import { ScreenBody } from '../../ui/screen-body';
 import type { ScreenProps } from '../navigation/routes';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
+import { useServices } from '../shared/use-services';
+import { useWriteAndGoBack } from '../shared/use-write';
 import { TripFields, useTripForm } from './trip-fields';
 import { TripLoader } from './trip-loader';
-import { useTripCorrection } from './use-trip-correction';
 
 export function EditTripScreen({ route }: ScreenProps<'EditTrip'>) {
-  return <TripLoader id={route.params.id} renderTrip={(trip) => <EditTripForm trip={trip} />} />;
+  const { editTitle } = useLocalization().messages.books.trip;
+  const renderTrip = (trip: Trip) => (
+    <RouteFrame title={editTitle}>
+      <EditTripForm trip={trip} />
+    </RouteFrame>
+  );
+  return <TripLoader id={route.params.id} renderTrip={renderTrip} />;
 }
 
 function EditTripForm({ trip }: { trip: Trip }) {
-  const navigation = useNavigation();
   const { messages, formatMoney } = useLocalization();
   const labels = messages.books.trip;
-  const saveCorrection = useTripCorrection(trip);
+  const { trips } = useServices();
+  const writeAndGoBack = useWriteAndGoBack();
   const form = useTripForm(trip);
 
-  const saveTrip = form.handleSubmit((correction) => {
-    if (saveCorrection(correction)) navigation.goBack();
-  });
+  const saveTrip = form.handleSubmit((correction) =>
+    writeAndGoBack(() => trips.correctTrip(trip, correction), labels.saved),
+  );
 
   return (
-    <Screen title={labels.editTitle} footer={<Button label={messages.common.save} onPress={saveTrip} />}>
+    <ScreenBody footer={<Button label={messages.common.save} onPress={saveTrip} />}>
       <TripFields form={form} />
       {trip.finalFare !== null && (
         <CautionNotice title={labels.finalFareApplies(formatMoney(trip.finalFare))} />
       )}
-    </Screen>
+    </ScreenBody>
   );
 }

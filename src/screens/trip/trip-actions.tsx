@@ -9,13 +9,14 @@ import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/switch-row';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
-import { useWrite } from '../shared/use-write';
+import { useWrite, useWriteAndGoBack } from '../shared/use-write';
 
 export function TripActions({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
   const labels = useLocalization().messages.books.trip;
   const { trips } = useServices();
   const runWrite = useWrite();
+  const writeAndGoBack = useWriteAndGoBack();
   const { id } = trip;
   const isDriven = trip.cancelledAt === null;
 
@@ -24,7 +25,7 @@ export function TripActions({ trip }: { trip: Trip }) {
   }
 
   function deleteTrip(): void {
-    if (runWrite(() => trips.deleteTrip(id), labels.deleted)) navigation.goBack();
+    writeAndGoBack(() => trips.deleteTrip(id), labels.deleted);
   }
 
   return (

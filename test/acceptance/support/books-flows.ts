@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
 import { fillField, tapButton } from './flows';
 import type { Drive } from './open-test-drive';
 
@@ -6,6 +7,16 @@ export const openTab = ({ app }: Drive, name: string) => app.getByRole('tab', { 
 
 /** A list row's name also holds its value and subtitle. */
 export const getRow = ({ app }: Drive, name: string) => app.getByRole('button', { name });
+
+/** Scrolls the list down until it has drawn the row. */
+export async function openListRow(drive: Drive, name: string): Promise<void> {
+  await drive.app.locator('body').hover();
+  await expect(async () => {
+    await drive.page.mouse.wheel(0, 150);
+    await getRow(drive, name).waitFor({ timeout: 500 });
+  }).toPass();
+  await getRow(drive, name).click();
+}
 
 export const selectOption = ({ app }: Drive, name: string) =>
   app.getByRole('radio', { name, exact: true }).click();

@@ -27,6 +27,7 @@ export interface DriveOptions {
   language?: Language;
   colorScheme?: 'light' | 'dark';
   viewport?: ViewportSize;
+  hasTouch?: boolean;
   /** Those left out are granted. */
   permissions?: Partial<Permissions>;
   /** The clock stands still at this time until a test moves it. */
@@ -42,6 +43,7 @@ export async function openTestDrive(browser: Browser, url: string, options: Driv
   const context = await browser.newContext({
     colorScheme,
     viewport,
+    hasTouch: options.hasTouch,
     locale: `${language}-${region}`,
     timezoneId: TIME_ZONES[region],
   });

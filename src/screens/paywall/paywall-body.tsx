@@ -1,30 +1,25 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Entitlement } from '../../domain/entitlement';
-import { TRIAL_DAY_COUNT } from '../../domain/trial';
 import { CautionNotice } from '../../ui/caution-notice';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
 import { useEntitlement } from '../account/use-account-data';
-import { Screen } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { PricePanel } from './price-panel';
 
-interface PaywallLayoutProps {
+interface PaywallBodyProps {
   footer: ReactNode;
   children?: ReactNode;
 }
 
-export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
+export function PaywallBody({ footer, children }: PaywallBodyProps) {
   const { paywall, subscription } = useLocalization().messages.account;
   const entitlement = useEntitlement();
   const notice = findPaymentNotice(entitlement);
 
   return (
-    <Screen
-      title={paywall.title}
-      subtitle={paywall.trialDaysUsed(entitlement.trialDaysUsed, TRIAL_DAY_COUNT)}
-      footer={footer}
-    >
+    <ScreenBody footer={footer}>
       {notice ? (
         <CautionNotice title={subscription[notice]} message={subscription[`${notice}Message`]} />
       ) : (
@@ -35,7 +30,7 @@ export function PaywallLayout({ footer, children }: PaywallLayoutProps) {
         {paywall.freeFeatures}
       </Text>
       {children}
-    </Screen>
+    </ScreenBody>
   );
 }
 

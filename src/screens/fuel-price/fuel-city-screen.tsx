@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { type City, createCitySearch, loadCities } from '../../domain/stations/cities';
 import { EmptyState } from '../../ui/empty-state';
 import { ListRow } from '../../ui/list-row';
+import { ScreenBody } from '../../ui/screen-body';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { Screen } from '../shared/screen';
+import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { useWriteAndGoBack } from '../shared/use-write';
@@ -15,6 +16,15 @@ import { useWriteAndGoBack } from '../shared/use-write';
 const MAX_QUERY_LENGTH = 60;
 
 export function FuelCityScreen() {
+  const { title } = useLocalization().messages.fuel.city;
+  return (
+    <RouteFrame title={title}>
+      <CitySearch />
+    </RouteFrame>
+  );
+}
+
+function CitySearch() {
   const { messages, country } = useLocalization();
   const cityMessages = messages.fuel.city;
   const { stations } = useServices();
@@ -32,7 +42,7 @@ export function FuelCityScreen() {
   }
 
   return (
-    <Screen title={cityMessages.title}>
+    <ScreenBody>
       <TextField
         label={cityMessages.search}
         inputMode="search"
@@ -59,6 +69,6 @@ export function FuelCityScreen() {
       <Text variant="caption" tone="secondary">
         {cityMessages.credit}
       </Text>
-    </Screen>
+    </ScreenBody>
   );
 }

@@ -5,6 +5,7 @@ import { App } from '../../src/App';
 import { createLauncher } from '../../src/services/launcher';
 import { acceptDroppedScreenshots } from '../phone/accept-dropped-screenshots';
 import type { Phone } from '../phone/phone';
+import { APP_START_MARK } from './app-start-mark';
 import { createBrowserPorts } from './browser-ports';
 import { observeLauncher } from './observe-launcher';
 import './covered-screens.css';
@@ -20,6 +21,8 @@ export async function startApp(phone: Phone): Promise<void> {
   if (phone.store.getState().app.stage !== 'loading') return window.parent.location.reload();
 
   acceptDroppedScreenshots(phone);
-  const launcher = observeLauncher(createLauncher(await createBrowserPorts(phone)), phone.store);
+  const ports = await createBrowserPorts(phone);
+  performance.mark(APP_START_MARK);
+  const launcher = observeLauncher(createLauncher(ports), phone.store);
   registerRootComponent(() => <App launcher={launcher} Chart={Chart} />);
 }

@@ -21,6 +21,7 @@ export const books: Messages['books'] = {
     dayOff: 'Expenses only',
     goal: (goal) => `Goal of ${goal}`,
     shortOfGoal: (remaining, goal) => `${remaining} short of your ${goal} goal`,
+    driven: (timeAndDistance) => `You drove ${timeAndDistance}`,
     breakdown: 'How the day adds up',
     addPlan: 'I did drive',
     noRecords: 'This day has no trips or expenses. Add any that are missing.',

@@ -19,6 +19,7 @@ export const books = {
     dayOff: 'Solo gastos',
     goal: (goal: string) => `Meta de ${goal}`,
     shortOfGoal: (remaining: string, goal: string) => `A ${remaining} de tu meta de ${goal}`,
+    driven: (timeAndDistance: string) => `Manejaste ${timeAndDistance}`,
     breakdown: 'Las cuentas del día',
     addPlan: 'Sí manejé',
     noRecords: 'Este día no tiene viajes ni gastos. Agrega los que falten.',

@@ -17,7 +17,7 @@ export function DaySummary({ day }: { day: Day }) {
   const { books } = localization.messages;
   const { totals, progress } = day;
   const { messageKey, icon, tone } = getGoalStatus(day);
-  const workDone = joinDetails([
+  const timeAndDistance = joinDetails([
     totals.workedMs > 0 && localization.formatDuration(totals.workedMs),
     totals.distanceMetres > 0 && localization.formatDistance(totals.distanceMetres),
   ]);
@@ -33,7 +33,9 @@ export function DaySummary({ day }: { day: Day }) {
         title={books.day[messageKey]}
         detail={progress ? describeGoal(progress, localization) : undefined}
       />
-      {workDone ? <StatusLine icon={Route} tone="secondary" title={workDone} /> : null}
+      {timeAndDistance ? (
+        <StatusLine icon={Route} tone="secondary" title={books.day.driven(timeAndDistance)} />
+      ) : null}
       <View>
         <SectionHeading title={books.day.breakdown} />
         <DayBreakdown day={day} />

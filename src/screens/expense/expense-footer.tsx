@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Expense, ReceiptUse } from '../../domain/expense';
-import { findReceiptMismatch } from '../../domain/fuel-receipt';
 import type { Centavos } from '../../domain/money';
 import { Button } from '../../ui/button';
 import { useLocalization } from '../shared/use-localization';
@@ -14,15 +13,13 @@ import type { ExpenseDraft, ExpenseForm } from './use-expense-form';
 /** An unusual receipt is questioned on Save, since every amount looks like a top-up while it is half typed. */
 export function ExpenseFooter({ draft, form }: { draft: ExpenseDraft; form: ExpenseForm }) {
   const { books, common } = useLocalization().messages;
-  const { days, expenses } = useServices();
+  const { expenses } = useServices();
   const writeAndGoBack = useWriteAndGoBack();
   const [promptedAmount, setPromptedAmount] = useState<Centavos | null>(null);
 
-  const findMismatch = (expense: Expense) =>
-    findReceiptMismatch(expenses.previewDay(expense), days.getCurrentDate());
   const { amount } = form.values;
   const typedExpense = amount ? { ...draft, ...form.values, amount } : null;
-  const mismatch = typedExpense?.amount === promptedAmount ? findMismatch(typedExpense) : null;
+  const mismatch = typedExpense?.amount === promptedAmount ? expenses.findMismatch(typedExpense) : null;
 
   function saveExpense(expense: Expense): void {
     writeAndGoBack(() => expenses.saveExpense(expense), books.expense.saved);
@@ -30,7 +27,7 @@ export function ExpenseFooter({ draft, form }: { draft: ExpenseDraft; form: Expe
 
   const saveOrPrompt = form.handleSubmit((values) => {
     const expense = { ...draft, ...values };
-    if (findMismatch(expense)) {
+    if (expenses.findMismatch(expense)) {
       Keyboard.dismiss();
       setPromptedAmount(expense.amount);
     } else {

@@ -1,5 +1,6 @@
 import { type Day, summarizeDay } from '../../domain/day';
 import type { Expense } from '../../domain/expense';
+import { findReceiptMismatch, type ReceiptMismatch } from '../../domain/fuel-receipt';
 import type { LocalDate } from '../../domain/local-date';
 import type { Ports } from '../../ports/ports';
 import type { Store } from '../../store/store';
@@ -45,6 +46,12 @@ export function createExpenseService({ store, clock, device, settings, days }: D
     );
   }
 
+  /** Null unless `expense` is a receipt that is charged to its day. */
+  function findMismatch(expense: Expense): ReceiptMismatch | null {
+    if (normalizeExpense(expense).receiptUse !== 'chargeDay') return null;
+    return findReceiptMismatch(previewDay(expense), days.getCurrentDate());
+  }
+
   function saveExpense(input: Expense): Undo {
     if (input.date > getLatestDate()) throw new RangeError(`Expense date ${input.date} is in the future`);
     const expense = normalizeExpense(input);
@@ -58,6 +65,7 @@ export function createExpenseService({ store, clock, device, settings, days }: D
     createDraft,
     getLatestDate,
     previewDay,
+    findMismatch,
     saveExpense,
     findExpense: store.expenses.findRecord,
     deleteExpense: (id: string) => deleteWithUndo(store.expenses, id),

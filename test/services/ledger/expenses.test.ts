@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { fromPesos } from '../../../src/domain/money';
 import { addExpense, getNetPesos, startPlannedApp } from '../../support/driver';
 
 test('the choice made for a fuel receipt is remembered', () => {
@@ -16,6 +17,19 @@ test('the remembered choice never exempts another category', () => {
   addExpense(app, 'oil', 300);
 
   expect(getNetPesos(app)).toBe(-300);
+});
+
+test.each([
+  ['fuel', 'chargeDay', 'severalDayTank'],
+  ['fuel', 'recordOnly', null],
+  ['wash', 'chargeDay', null],
+])('after a large receipt, a %s expense marked %s has the mismatch %s', (category, receiptUse, expected) => {
+  const app = startPlannedApp();
+  addExpense(app, 'fuel', 900);
+
+  const expense = { ...app.expenses.createDraft(), category, receiptUse, amount: fromPesos(80) };
+
+  expect(app.expenses.findMismatch(expense)).toBe(expected);
 });
 
 test('previewing an edit counts the expense once and saves nothing', () => {

@@ -26,6 +26,10 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
     });
   }
 
+  function saveVoiceEnabled(vehicleType: VehicleType, isEnabled: boolean): void {
+    writePreferences({ isVoiceEnabled: { ...getPreferences().isVoiceEnabled, [vehicleType]: isEnabled } });
+  }
+
   /** The confirmed country, or else the one that the phone's region suggests. */
   function getCountry(): CountryCode {
     return getPreferences().country ?? getDeviceCountry(device);
@@ -89,6 +93,7 @@ export function createSettingsService({ store, clock, device }: Dependencies) {
   return {
     getPreferences,
     savePreferences: (preferences: Partial<Omit<Preferences, 'country'>>) => writePreferences(preferences),
+    saveVoiceEnabled,
     getCountry,
     isCountryLocked,
     saveCountry,

@@ -61,6 +61,22 @@ test('Undo restores a deleted trip', async ({ openDrive }) => {
   await expectFigure(drive, 'Net so far', '$76');
 });
 
+test('a cancellation asks before it clears a final fare', async ({ openDrive }) => {
+  const seed = await startCapturingApp();
+  seed.trips.correctTrip(takeOffer(seed), { finalFare: fromPesos(150) });
+  seed.session.stopSession();
+  const drive = await openDrive({ seed, language: 'en' });
+  await getRow(drive, '$150').click();
+
+  await drive.app.getByRole('switch', { name: 'It was cancelled' }).click();
+  await tapButton(drive, 'Leave it');
+  await expectFigure(drive, 'Net after fuel', '$126');
+
+  await drive.app.getByRole('switch', { name: 'It was cancelled' }).click();
+  await tapButton(drive, 'Yes, change it');
+  await expectFigure(drive, 'Net after fuel', '$0');
+});
+
 test('a trip that is removed while its screen is open is reported', async ({ openDrive }) => {
   const seed = await startAppWithTrip();
   // Stands in for a sync that brings another phone's deletion.

@@ -29,7 +29,7 @@ const DAY_STEPS: ((app: TestApp) => unknown)[] = [
   (app) => tapTook(app, 150),
   (app) => addExpense(app, 'fuel', 200),
   (app) => app.session.pauseSession(),
-  (app) => app.trips.correctTrip(findTrip(app, 100), { tip: fromPesos(10) }),
+  (app) => app.trips.correctTrip(findTrip(app, 100).id, { tip: fromPesos(10) }),
   (app) => app.session.startSession(),
   (app) => tapTook(app, 90),
   (app) => app.session.closeDay(START_DATE, { actualPayout: fromPesos(360), actualDistanceMetres: 50_000 }),

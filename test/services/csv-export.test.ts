@@ -118,7 +118,9 @@ describe('totals', () => {
         app.plans.saveDrivingCosts(costs);
         planDay(app);
         for (const { fare, metres, tip, isCancelled } of trips) {
-          app.trips.setTripCancelled({ ...addTrip(app, fare, metres), tip }, isCancelled);
+          const { id } = addTrip(app, fare, metres);
+          app.trips.correctTrip(id, { tip });
+          app.trips.setTripCancelled(id, isCancelled);
         }
         for (const expense of expenses)
           app.expenses.saveExpense({ ...app.expenses.createDraft(), ...expense });

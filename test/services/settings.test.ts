@@ -13,6 +13,15 @@ test.each([
   expect(app.settings.getCountry()).toBe(expected);
 });
 
+test("one vehicle's voice setting leaves the other's unchanged", () => {
+  const { settings } = startApp();
+  settings.saveVoiceEnabled('car', true);
+
+  settings.saveVoiceEnabled('motorcycle', false);
+
+  expect(settings.getPreferences().isVoiceEnabled).toEqual({ car: true, motorcycle: false });
+});
+
 test('changing country clears every amount in the old currency', () => {
   const app = startApp();
   completeOnboarding(app);

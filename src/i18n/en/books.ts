@@ -93,6 +93,13 @@ export const books: Messages['books'] = {
     cancellationFeePrompt: 'If you were paid one',
     isCancelled: 'It was cancelled',
     cancelled: 'Trip cancelled',
+    clearAmount: {
+      cancelledQuestion: 'Was this trip cancelled?',
+      drivenQuestion: 'Did you drive this trip?',
+      message: (amount) => `This clears the payment of ${amount} that you typed.`,
+      confirm: 'Yes, change it',
+      keep: 'Leave it',
+    },
     edit: 'Edit fare, km or time',
     editTitle: 'Edit trip',
     finalFareApplies: (amount) => `The final fare of ${amount} counts, not the offered one`,

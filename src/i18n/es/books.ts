@@ -54,7 +54,7 @@ export const books = {
       severalDayTank: {
         title: '¿Es un tanque para varios días?',
         message:
-          'Es mucho más de lo que gastaste en el día. Si solo lo anotas, cada día paga sus propios km.',
+          'Es mucho más de lo que gastaste en el día. Si solo lo anotas, cada día se descuenta lo que manejes.',
       },
       smallTopUp: {
         title: '¿Solo le echaste un poco?',
@@ -77,7 +77,7 @@ export const books = {
     fare: 'Tarifa ofrecida',
     distance: 'Distancia',
     duration: 'Tiempo',
-    includePickup: 'Incluye la ida por el pasajero.',
+    includePickup: 'Cuenta también la ida por el pasajero.',
     net: 'Te deja libre',
     otherTip: 'Otra',
     amounts: {
@@ -92,6 +92,13 @@ export const books = {
     cancellationFeePrompt: 'Si te pagaron algo',
     isCancelled: 'Se canceló',
     cancelled: 'Viaje cancelado',
+    clearAmount: {
+      cancelledQuestion: '¿Se canceló este viaje?',
+      drivenQuestion: '¿Sí hiciste este viaje?',
+      message: (amount: string) => `Se borra el pago de ${amount} que anotaste.`,
+      confirm: 'Sí, cambiarlo',
+      keep: 'Dejarlo así',
+    },
     edit: 'Corregir tarifa, km o tiempo',
     editTitle: 'Corregir viaje',
     finalFareApplies: (amount: string) => `Cuenta la tarifa final de ${amount}, no la ofrecida`,

@@ -4,7 +4,7 @@ export const onboarding = {
     headline: { title: 'Lo que de verdad te queda', message: 'Para quien maneja Uber o DiDi.' },
     verdict: {
       title: 'Mira si el viaje conviene',
-      message: 'Verde o rojo, ya restando la gasolina.',
+      message: 'Verde o rojo, ya restando el combustible.',
     },
     goal: { title: 'Llega a tu meta', message: 'Siempre sabes cuánto te falta.' },
     books: { title: 'Cuentas claras', message: 'Tu ganancia real al final del día.' },
@@ -20,7 +20,7 @@ export const onboarding = {
     },
     trips: {
       title: 'De cada viaje, solo números',
-      message: 'Importes, distancia, tiempo, hora y si convenía. Nunca direcciones ni datos del pasajero.',
+      message: 'Montos, distancia, tiempo, hora y si convenía. Nunca direcciones ni datos del pasajero.',
     },
     control: {
       title: 'Tú decides',
@@ -55,7 +55,7 @@ export const onboarding = {
     },
     location: {
       title: 'Ubicación aproximada',
-      message: 'Opcional, para buscar gasolineras cercanas. No sale de tu teléfono.',
+      message: 'Opcional, para buscar precios cerca de ti. No sale de tu teléfono.',
     },
   },
   country: {

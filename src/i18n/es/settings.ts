@@ -11,7 +11,7 @@ export const settings = {
     none: 'Solo cuenta tu meta por hora',
     introduction: 'Una oferta conviene si cubre lo que necesitas por hora y también estos mínimos.',
     minNetPerHour: 'Mínimo libre por hora',
-    minNetPerHourHint: 'Sigue valiendo cuando ya cumpliste tu meta.',
+    minNetPerHourHint: 'Aplica aunque ya hayas cumplido tu meta.',
     minNetPerKm: 'Mínimo libre por km',
     minNet: 'Mínimo libre por viaje',
     perTrip: (amount: string) => `${amount}/viaje`,

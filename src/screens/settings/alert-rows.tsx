@@ -3,11 +3,15 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { SwitchRow } from '../../ui/switch-row';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
+import { useServices } from '../shared/use-services';
+import { useWrite } from '../shared/use-write';
 import { usePreferences } from './use-preferences';
 
 export function AlertRows() {
   const labels = useLocalization().messages.settings;
-  const vehicles = useServiceData(({ settings }) => settings.listVehicles(), []);
+  const { settings } = useServices();
+  const runWrite = useWrite();
+  const vehicles = useServiceData(() => settings.listVehicles(), []);
   const { preferences, savePreferences } = usePreferences();
   const { isVoiceEnabled, isVibrationEnabled } = preferences;
 
@@ -20,9 +24,7 @@ export function AlertRows() {
           title={labels.voice[type]}
           subtitle={labels.voiceHint}
           value={isVoiceEnabled[type]}
-          onChange={(isEnabled) =>
-            savePreferences({ isVoiceEnabled: { ...isVoiceEnabled, [type]: isEnabled } })
-          }
+          onChange={(isEnabled) => runWrite(() => settings.saveVoiceEnabled(type, isEnabled))}
         />
       ))}
       <SwitchRow

@@ -39,7 +39,7 @@ function DrivingCostsForm() {
     writeAndGoBack(() => plans.saveDrivingCosts(costs), labels.saved),
   );
 
-  const fieldProps = { control: form.control, inputMode: 'decimal', placeholder: '0' } as const;
+  const fieldProps = { control: form.control, inputMode: 'decimal' } as const;
   return (
     <ScreenBody footer={<Button label={messages.common.save} onPress={saveCosts} />}>
       <Text tone="secondary">{labels.introduction}</Text>

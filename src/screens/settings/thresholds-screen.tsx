@@ -40,7 +40,7 @@ function ThresholdsForm() {
     writeAndGoBack(() => settings.savePreferences({ thresholds }), labels.saved),
   );
 
-  const fieldProps = { control: form.control, inputMode: 'decimal', prefix: '$', placeholder: '0' } as const;
+  const fieldProps = { control: form.control, inputMode: 'decimal', prefix: '$' } as const;
   return (
     <ScreenBody footer={<Button label={messages.common.save} onPress={saveThresholds} />}>
       <Text tone="secondary">{labels.introduction}</Text>

@@ -1,6 +1,5 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { OptimisticChoice } from '../../ui/optimistic-choice';
-import type { SingleChoiceProps } from '../../ui/single-choice';
+import { SingleChoice, type SingleChoiceProps } from '../../ui/single-choice';
 
 interface FormChoiceProps<Inputs extends FieldValues, Name extends FieldPath<Inputs>, Values>
   extends Omit<SingleChoiceProps<Inputs[Name]>, 'value' | 'onChange'> {
@@ -13,5 +12,5 @@ export function FormChoice<Inputs extends FieldValues, Name extends FieldPath<In
 ) {
   const { control, name, ...choiceProps } = props;
   const { field } = useController({ control, name });
-  return <OptimisticChoice {...choiceProps} value={field.value} onChange={field.onChange} />;
+  return <SingleChoice {...choiceProps} value={field.value} onChange={field.onChange} />;
 }

@@ -28,7 +28,7 @@ function EditTripForm({ trip }: { trip: Trip }) {
   const form = useTripForm(trip);
 
   const saveTrip = form.handleSubmit((correction) =>
-    writeAndGoBack(() => trips.correctTrip(trip, correction), labels.saved),
+    writeAndGoBack(() => trips.correctTrip(trip.id, correction), labels.saved),
   );
 
   return (

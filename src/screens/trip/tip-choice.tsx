@@ -19,7 +19,7 @@ export function TipChoice({ trip }: { trip: Trip }) {
   function selectOption(value: string): void {
     const tip = suggestedTips.find((amount) => String(amount) === value);
     if (tip === undefined) navigation.navigate('TripAmount', { id: trip.id, field: 'tip' });
-    else runWrite(() => trips.correctTrip(trip, { tip }), labels.saved);
+    else runWrite(() => trips.correctTrip(trip.id, { tip }), labels.saved);
   }
 
   return (

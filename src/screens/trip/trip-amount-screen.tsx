@@ -38,7 +38,7 @@ function TripAmountForm({ trip, isTip }: { trip: Trip; isTip: boolean }) {
 
   const saveAmount = form.handleSubmit(({ amount }) => {
     const correction = isTip ? { tip: amount ?? ZERO_CENTAVOS } : { finalFare: amount };
-    writeAndGoBack(() => trips.correctTrip(trip, correction), saved);
+    writeAndGoBack(() => trips.correctTrip(trip.id, correction), saved);
   });
 
   return (

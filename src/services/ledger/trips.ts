@@ -62,19 +62,26 @@ export function createTripService({ store, clock, device, settings, days, plans 
     });
   }
 
+  /** Starts from the stored trip, since a screen's copy can be one write behind. */
+  function updateTrip(id: string, update: (trip: Trip) => Trip): Undo {
+    const trip = store.trips.findRecord(id);
+    if (!trip) throw new Error(`No trip exists with id ${id}`);
+    return saveWithUndo(store.trips, update(trip));
+  }
+
+  /** A final fare and a cancellation fee share `finalFare`, so either change clears it. */
+  function setTripCancelled(id: string, isCancelled: boolean): Undo {
+    const cancelledAt = isCancelled ? clock.getEpochMs() : null;
+    return updateTrip(id, (trip) => ({ ...trip, finalFare: null, cancelledAt }));
+  }
+
   return {
     judgeTrip,
     recordTrip,
     findTrip: store.trips.findRecord,
-    correctTrip: (trip: Trip, correction: TripCorrection) =>
-      saveWithUndo(store.trips, correctTrip(trip, correction)),
-    /** A final fare and a cancellation fee share `finalFare`, so either change clears it. */
-    setTripCancelled: (trip: Trip, isCancelled: boolean) =>
-      saveWithUndo(store.trips, {
-        ...trip,
-        finalFare: null,
-        cancelledAt: isCancelled ? clock.getEpochMs() : null,
-      }),
+    correctTrip: (id: string, correction: TripCorrection) =>
+      updateTrip(id, (trip) => correctTrip(trip, correction)),
+    setTripCancelled,
     deleteTrip: (id: string) => deleteWithUndo(store.trips, id),
   };
 }

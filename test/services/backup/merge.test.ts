@@ -138,7 +138,7 @@ function listRecords(phone: TestApp) {
 
 function editRecord({ trips, expenses }: TestApp, id: string, choice: number): void {
   const trip = trips.findTrip(id);
-  if (trip) trips.correctTrip(trip, { tip: fromPesos(choice) });
+  if (trip) trips.correctTrip(trip.id, { tip: fromPesos(choice) });
   else expenses.saveExpense({ ...expenses.findExpense(id), date: shiftDate(START_DATE, -(choice % 3)) });
 }
 

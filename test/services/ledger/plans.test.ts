@@ -13,7 +13,7 @@ import {
 test('a real payout replaces fares and tips, with nothing withheld', async () => {
   const app = await startCapturingApp();
   app.plans.saveDrivingCosts({ fixedCost: 0, withheldPercent: 10 });
-  app.trips.correctTrip(app.trips.findTrip(takeOffer(app)), { tip: fromPesos(20) });
+  app.trips.correctTrip(takeOffer(app), { tip: fromPesos(20) });
 
   app.session.closeDay(START_DATE, { actualPayout: fromPesos(500), actualDistanceMetres: null });
 

@@ -22,7 +22,7 @@ async function createFixture() {
 test('nothing is withheld from a final fare', async () => {
   const { app, trip } = await createFixture();
 
-  app.trips.correctTrip(trip, { finalFare: fromPesos(110) });
+  app.trips.correctTrip(trip.id, { finalFare: fromPesos(110) });
 
   expect(getNetPesos(app)).toBe(86);
 });
@@ -30,7 +30,7 @@ test('nothing is withheld from a final fare', async () => {
 test('a tip adds in full', async () => {
   const { app, trip } = await createFixture();
 
-  app.trips.correctTrip(trip, { tip: fromPesos(15) });
+  app.trips.correctTrip(trip.id, { tip: fromPesos(15) });
 
   expect(getNetPesos(app)).toBe(81);
 });
@@ -38,17 +38,33 @@ test('a tip adds in full', async () => {
 test('a cancelled trip counts only its fee', async () => {
   const { app, trip } = await createFixture();
 
-  app.trips.setTripCancelled(trip, true);
-  app.trips.correctTrip(app.trips.findTrip(trip.id), { finalFare: fromPesos(18) });
+  app.trips.setTripCancelled(trip.id, true);
+  app.trips.correctTrip(trip.id, { finalFare: fromPesos(18) });
 
   expect(app.days.getCurrentDay().totals).toMatchObject({ net: 1800, tripCount: 0, distanceMetres: 0 });
+});
+
+test('a cancellation keeps a tip that was saved just before', async () => {
+  const { app, trip } = await createFixture();
+  app.trips.correctTrip(trip.id, { tip: fromPesos(20) });
+
+  app.trips.setTripCancelled(trip.id, true);
+
+  expect(getNetPesos(app)).toBe(20);
+});
+
+test('a correction does not revive a deleted trip', async () => {
+  const { app, trip } = await createFixture();
+  app.trips.deleteTrip(trip.id);
+
+  expect(() => app.trips.correctTrip(trip.id, { tip: fromPesos(20) })).toThrow('No trip exists');
 });
 
 test("a corrected distance uses the trip's own fuel price", async () => {
   const { app, trip } = await createFixture();
   app.settings.saveManualFuelPrice('regular', fromPesos(90));
 
-  app.trips.correctTrip(trip, { distanceMetres: 15_000 });
+  app.trips.correctTrip(trip.id, { distanceMetres: 15_000 });
 
   expect(getNetPesos(app)).toBe(60);
 });

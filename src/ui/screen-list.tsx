@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { listContentStyle } from './screen-body';
 import { sizes } from './tokens';
 
@@ -18,8 +19,12 @@ interface ScreenListProps<Item> {
 /** Fills a `ScreenBody` that has `hasOwnScroll`. */
 export function ScreenList<Item>({ header, items, getKey, renderItem, onEndReached }: ScreenListProps<Item>) {
   const cells = useMemo(() => [HEADER, ...items] as const, [items]);
+  const listRef = useRef<FlashListRef<Item | typeof HEADER>>(null);
+  useScrollToTop(listRef);
+
   return (
-    <FlashList<Item | typeof HEADER>
+    <FlashList
+      ref={listRef}
       data={cells}
       keyExtractor={(cell) => (cell === HEADER ? 'header' : getKey(cell))}
       getItemType={(cell) => (cell === HEADER ? 'header' : 'row')}

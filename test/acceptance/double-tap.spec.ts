@@ -1,8 +1,8 @@
-import { startCapturingApp, takeOffer } from '../support/driver';
+import { startCapturingApp, startPlannedApp, takeOffer } from '../support/driver';
 import { getRow, selectOption } from './support/books-flows';
 import { expectFigure } from './support/figures';
 import { test as baseTest, expect } from './support/fixture';
-import { fillField } from './support/flows';
+import { fillField, startSession, tapButton } from './support/flows';
 import type { Drive } from './support/open-test-drive';
 
 /** The form lies two screens deep, with its Save button over the trip's Delete button. */
@@ -35,4 +35,32 @@ test('the second tap on Save presses nothing on the screen underneath', async ({
 
   await expect(drive.app.getByRole('status')).toHaveText('Trip saved');
   await expectFigure(drive, 'Net after fuel', '$91');
+});
+
+test('a double tap on Pause does not resume the session', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
+  await startSession(drive);
+
+  await getRow(drive, 'Pause').dblclick();
+
+  await getRow(drive, 'Resume').hover();
+  await expect(drive.app.getByText(drive.messages.session.states.paused)).toBeVisible();
+});
+
+test('a double tap on a waiting offer records one trip, which Undo removes', async ({ openDrive }) => {
+  const drive = await openDrive({ seed: startPlannedApp(), language: 'en' });
+  await startSession(drive);
+  for (const fare of [110, 120]) {
+    await drive.showTypedCard({ fare });
+    await expect(drive.bubble).toContainText(`$${fare}`);
+    await drive.returnToApp();
+  }
+  await expect(drive.app.getByText(drive.messages.today.waitingOffers.count(2))).toBeVisible();
+  await tapButton(drive, 'Review');
+
+  await getRow(drive, 'Took it').first().dblclick();
+  await tapButton(drive, 'Undo');
+
+  await tapButton(drive, 'Back');
+  await expectFigure(drive, 'Net so far', '$0');
 });

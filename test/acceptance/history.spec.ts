@@ -55,14 +55,14 @@ test('the month view steps back to the total of an earlier month', async ({ open
   await expectFigure(drive, 'Net for the month', '-$280');
 });
 
-test('the total is still there after scrolling to old days and back', async ({ openDrive }) => {
+test('a tap on the open tab returns to the total', async ({ openDrive }) => {
   const drive = await openDrive({ seed: startAppWithWashes(50), language: 'en' });
   await openTab(drive, 'History');
   await getRow(drive, 'Mon, Mar 1').hover();
   await drive.page.mouse.wheel(0, 1500);
   await expect(getRow(drive, 'Wed, Feb 10')).toBeInViewport();
 
-  await drive.page.mouse.wheel(0, -4000);
+  await openTab(drive, 'History');
 
   await expect(drive.app.getByText('-$300')).toBeInViewport();
 });

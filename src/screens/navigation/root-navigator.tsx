@@ -17,7 +17,6 @@ import { PlanDayScreen } from '../plan-day/plan-day-screen';
 import { SessionStartScreen } from '../session-start/session-start-screen';
 import { DrivingCostsScreen } from '../settings/driving-costs-screen';
 import { ThresholdsScreen } from '../settings/thresholds-screen';
-import { ChangeVersionProvider } from '../shared/change-version-provider';
 import { useServices } from '../shared/use-services';
 import { SignInScreen } from '../sign-in/sign-in-screen';
 import { WaitingOffersScreen } from '../today/waiting-offers-screen';
@@ -26,8 +25,8 @@ import { EditTripScreen } from '../trip/edit-trip-screen';
 import { TripAmountScreen } from '../trip/trip-amount-screen';
 import { TripScreen } from '../trip/trip-screen';
 import { VehicleScreen } from '../vehicle/vehicle-screen';
-import { DoubleTapGuard } from './double-tap-guard';
 import type { StackParamList } from './routes';
+import { StackRouteLayout } from './stack-route-layout';
 import { TabNavigator } from './tab-navigator';
 import { useNavigationTheme } from './use-navigation-theme';
 
@@ -57,12 +56,7 @@ export const RootNavigator = memo(function RootNavigator({
     >
       <Stack.Navigator
         initialRouteName={isOnboarded ? 'Tabs' : onboardingRouteName}
-        screenLayout={({ children }) => (
-          <ChangeVersionProvider>
-            {children}
-            <DoubleTapGuard />
-          </ChangeVersionProvider>
-        )}
+        screenLayout={({ children }) => <StackRouteLayout>{children}</StackRouteLayout>}
         screenOptions={{ headerShown: false }}
       >
         {isOnboarded ? (

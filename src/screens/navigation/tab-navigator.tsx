@@ -39,7 +39,11 @@ function RouteTabBar({ state, navigation }: BottomTabBarProps) {
     label: labels[labelKey],
     icon,
     isSelected: index === state.index,
-    onPress: () => navigation.navigate(name),
+    onPress() {
+      // A press on the open tab scrolls its list to the top.
+      navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+      navigation.navigate(name);
+    },
   }));
   return <TabBar tabs={tabs} />;
 }

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { memo, useEffect, useState } from 'react';
 import type { Services } from '../../services/services';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { RootNavigator } from '../navigation/root-navigator';
 import { followChanges } from '../shared/follow-changes';
 import { LocalizationContext } from '../shared/use-localization';
@@ -17,12 +18,14 @@ export const LaunchedApp = memo(function LaunchedApp({ services, onStackIndexCha
   const { changes, settings } = services;
   const [, setVersion] = useState(changes.getVersion);
   useEffect(() => followChanges(changes, setVersion), [changes]);
+  const isOnboarded = settings.isOnboarded();
 
   return (
     <ServicesContext value={services}>
       <LocalizationContext value={settings.getLocalization()}>
         <QueryClientProvider client={queryClient}>
-          <RootNavigator isOnboarded={settings.isOnboarded()} onStackIndexChange={onStackIndexChange} />
+          <RootNavigator isOnboarded={isOnboarded} onStackIndexChange={onStackIndexChange} />
+          <DoubleTapGuard contentKey={isOnboarded} />
         </QueryClientProvider>
       </LocalizationContext>
     </ServicesContext>

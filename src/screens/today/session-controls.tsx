@@ -3,6 +3,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import { useSyncExternalStore } from 'react';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { useCaptureRequest } from '../session-start/use-capture-request';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
@@ -36,18 +37,22 @@ export function SessionControls({ onStopped }: { onStopped(): void }) {
     if (runWrite(session.stopSession)) onStopped();
   }
 
-  if (state === 'idle') return <Button icon={CirclePlay} label={text.start} onPress={startSession} />;
   return (
     <>
-      <SessionStateLine state={state} />
-      <Columns>
-        {state === 'paused' ? (
-          <Button label={text.resume} isBusy={captureRequest.isPending} onPress={resumeSession} />
-        ) : (
-          <Button label={text.pause} variant="secondary" onPress={() => runWrite(session.pauseSession)} />
-        )}
-        <Button label={text.stop} variant="secondary" onPress={stopSession} />
-      </Columns>
+      {state !== 'idle' && <SessionStateLine state={state} />}
+      {state === 'idle' ? (
+        <Button icon={CirclePlay} label={text.start} onPress={startSession} />
+      ) : (
+        <Columns>
+          {state === 'paused' ? (
+            <Button label={text.resume} isBusy={captureRequest.isPending} onPress={resumeSession} />
+          ) : (
+            <Button label={text.pause} variant="secondary" onPress={() => runWrite(session.pauseSession)} />
+          )}
+          <Button label={text.stop} variant="secondary" onPress={stopSession} />
+        </Columns>
+      )}
+      <DoubleTapGuard contentKey={state} />
     </>
   );
 }

@@ -36,7 +36,12 @@ export function TodayScreen() {
       footer={<TodayFooter day={day} />}
       hasOwnScroll
     >
-      <RecordList day={day} emptyMessage={isOpen ? today.noRecordsYet : today.noRecords}>
+      {/* The key returns the list to its top when the day closes or the next one begins. */}
+      <RecordList
+        key={`${date} ${isOpen}`}
+        day={day}
+        emptyMessage={isOpen ? today.noRecordsYet : today.noRecords}
+      >
         {progress ? (
           <GoalSign progress={progress} net={day.totals.net} />
         ) : (

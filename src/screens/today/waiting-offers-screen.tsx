@@ -1,5 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useSyncExternalStore } from 'react';
 import { Button } from '../../ui/button';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { EmptyState } from '../../ui/empty-state';
 import { ScreenList } from '../../ui/screen-list';
 import { Text } from '../../ui/text';
@@ -39,6 +41,14 @@ export function WaitingOffersScreen({ navigation }: ScreenProps<'WaitingOffers'>
         getKey={({ id }) => id}
         renderItem={(offer) => <WaitingOfferRow judgedOffer={offer} />}
       />
+      <AnswerGuard />
     </Screen>
   );
+}
+
+/** An answer moves the next offer under the finger. This reacts within the tap, before the list is read again. */
+function AnswerGuard() {
+  const { changes, offers } = useServices();
+  const offerCount = useSyncExternalStore(changes.subscribe, () => offers.listWaitingOffers().length);
+  return <DoubleTapGuard contentKey={offerCount} />;
 }

@@ -53,8 +53,7 @@ export const books = {
     mismatches: {
       severalDayTank: {
         title: '¿Es un tanque para varios días?',
-        message:
-          'Es mucho más de lo que gastaste en el día. Si solo lo anotas, cada día se descuenta lo que manejes.',
+        message: 'Es mucho para un día. Si solo lo anotas, cada día se descuenta lo que manejes.',
       },
       smallTopUp: {
         title: '¿Solo le echaste un poco?',

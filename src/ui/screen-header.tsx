@@ -12,15 +12,22 @@ export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
   backAction?: Action;
-  /** Drawn at the end of the header, together with the screen's body. */
+  /** Drawn at the end of the header. */
   headerAction?: ReactNode;
 }
 
+/** The titles are painted first. The buttons follow with the screen's body. */
 export function ScreenHeader({ title, subtitle, backAction, headerAction }: ScreenHeaderProps) {
   const colors = useColors();
   return (
     <View style={[styles.header, backAction && styles.headerWithBack, { borderColor: colors.hairline }]}>
-      {backAction && <IconButton icon={ArrowLeft} {...backAction} />}
+      {backAction && (
+        <AfterPaint>
+          <View style={styles.backButton}>
+            <IconButton icon={ArrowLeft} {...backAction} />
+          </View>
+        </AfterPaint>
+      )}
       <View style={[styles.titles, !backAction && styles.topLevelTitles]}>
         <Text role="heading" variant={backAction ? 'heading' : 'title'}>
           {title}
@@ -46,7 +53,8 @@ const styles = StyleSheet.create({
     paddingLeft: PAGE_MARGIN,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  headerWithBack: { paddingLeft: spacing.xs },
+  headerWithBack: { paddingLeft: sizes.minTarget + 2 * spacing.xs },
+  backButton: { position: 'absolute', left: spacing.xs },
   titles: { flex: 1 },
   topLevelTitles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

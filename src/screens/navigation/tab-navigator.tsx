@@ -2,6 +2,7 @@ import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigat
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Settings from 'lucide-react-native/icons/settings';
+import { startTransition, useOptimistic } from 'react';
 import { TabBar } from '../../ui/tab-bar';
 import { HistoryScreen } from '../history/history-screen';
 import { SettingsScreen } from '../settings/settings-screen';
@@ -34,16 +35,29 @@ export function TabNavigator() {
 
 function RouteTabBar({ state, navigation }: BottomTabBarProps) {
   const labels = useLocalization().messages.common.tabs;
+  const [selectedIndex, setSelectedIndex] = useOptimistic(state.index);
+
+  function openTab(name: keyof TabParamList, index: number): void {
+    // A press on the open tab scrolls its list to the top.
+    navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
+    startTransition(async () => {
+      setSelectedIndex(index);
+      // The navigator renders synchronously, which would delay the new selection.
+      await waitForPaint();
+      navigation.navigate(name);
+    });
+  }
+
   const tabs = TAB_ROUTES.map(({ name, labelKey, icon }, index) => ({
     key: name,
     label: labels[labelKey],
     icon,
-    isSelected: index === state.index,
-    onPress() {
-      // A press on the open tab scrolls its list to the top.
-      navigation.emit({ type: 'tabPress', target: state.routes[index]?.key, canPreventDefault: true });
-      navigation.navigate(name);
-    },
+    isSelected: index === selectedIndex,
+    onPress: () => openTab(name, index),
   }));
   return <TabBar tabs={tabs} />;
+}
+
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }

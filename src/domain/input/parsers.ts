@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { scope } from 'arktype';
 import { COUNTRIES, type CountryCode, type NumberRange } from '../countries';
 import type { LocalDate } from '../local-date';
 import { fromPesos } from '../money';
@@ -17,6 +17,9 @@ import {
 } from './limits';
 import { type NumberSyntax, parseNumber } from './parse-number';
 
+// By default arktype compiles a check after a few calls, which would pause the form that makes them.
+const { type } = scope({}, { jitless: true });
+
 const PESOS: NumberSyntax = { maxDecimals: 2, unitPattern: /^(mxn?|ars?)?\s*\$?|(\$|mxn|ars|pesos?)$/gi };
 const HOURS: NumberSyntax = { maxDecimals: 2, unitPattern: /(horas?|hours?|hrs?|hs?)$/i };
 const MINUTES: NumberSyntax = { maxDecimals: 0, unitPattern: /min(utos?|utes?|s)?$/i };
@@ -30,7 +33,7 @@ export function createInputParsers(countryCode: CountryCode) {
   const country = COUNTRIES[countryCode];
 
   function createNumberParser(syntax: NumberSyntax, range: NumberRange): InputParser<number> {
-    const limits = type.number.atLeast(range.min).atMost(range.max);
+    const limits = type('number').atLeast(range.min).atMost(range.max);
     return (text) => {
       const parsed = parseNumber(text, syntax, country);
       if (!parsed.ok) return parsed;

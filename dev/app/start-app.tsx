@@ -1,17 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { lazy } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import { createLauncher } from '../../src/services/launcher';
 import { acceptDroppedScreenshots } from '../phone/accept-dropped-screenshots';
 import type { Phone } from '../phone/phone';
+import { applyAndroidBehavior } from './android-behavior';
 import { APP_START_MARK } from './app-start-mark';
 import { createBrowserPorts } from './browser-ports';
 import { observeLauncher } from './observe-launcher';
-import './covered-screens.css';
-
-// Android's default. Without it, a browser keeps painting the tabs beneath the open one.
-enableScreens();
 
 const Chart = lazy(() => import('../browser-chart'));
 
@@ -20,6 +16,7 @@ export async function startApp(phone: Phone): Promise<void> {
   // If the iframe alone was reloaded, the phone still holds the previous app's listeners.
   if (phone.store.getState().app.stage !== 'loading') return window.parent.location.reload();
 
+  applyAndroidBehavior();
   acceptDroppedScreenshots(phone);
   const ports = await createBrowserPorts(phone);
   performance.mark(APP_START_MARK);

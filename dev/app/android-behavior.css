@@ -7,3 +7,11 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/*
+ * On Android, a tap selects no text. In Chromium it sets a caret, and covering the screen then makes
+ * Chromium search every hidden element for a new position.
+ */
+#root {
+  user-select: none;
+}

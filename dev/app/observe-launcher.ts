@@ -3,6 +3,8 @@ import type { Launcher, LaunchResult } from '../../src/services/launcher';
 import type { Services } from '../../src/services/services';
 import type { AppStage, PhoneStore } from '../phone/phone-state';
 
+const MAX_PUBLISH_DELAY_MS = 300;
+
 /** Keeps the panel in the app's language and country, and lets it name the next step. */
 export function observeLauncher(launcher: Launcher, store: PhoneStore): Launcher {
   function observeResult(result: LaunchResult): LaunchResult {
@@ -28,7 +30,7 @@ function observeServices(services: Services, store: PhoneStore): void {
     store.setState({ app });
   }
   // The panel is no part of the app, so its work stays out of the app's taps.
-  services.changes.subscribe(() => requestIdleCallback(publishState));
+  services.changes.subscribe(() => requestIdleCallback(publishState, { timeout: MAX_PUBLISH_DELAY_MS }));
   publishState();
 }
 

@@ -12,7 +12,7 @@ export function useStepLabel(name: StepName): string {
 }
 
 interface OnboardingStepProps {
-  name: Exclude<StepName, 'fuelPrice'>;
+  name: Exclude<StepName, 'vehicle' | 'fuelPrice'>;
   onContinue(): void;
   children: ReactNode;
 }

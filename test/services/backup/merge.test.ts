@@ -95,7 +95,8 @@ test("a station's refresh does not overwrite a price typed on the other phone", 
   expect(second.settings.findFuelPrice('regular').pricePerLitre).toBe(fromPesos(25.5));
 });
 
-test('a trip at a new fuel price does not reopen a day closed on the other phone', async ({ server }) => {
+/** The first phone has not synced since the day was closed. */
+async function closeDayOnSecondPhone(server) {
   const { first, second } = await startTwoPhones(server);
   planDay(first);
   await syncSequentially(first, second);
@@ -103,6 +104,11 @@ test('a trip at a new fuel price does not reopen a day closed on the other phone
   server.ports.clock.advanceTime(MS_PER_HOUR);
   second.session.closeDay(second.days.getCurrentDate(), actuals);
   server.ports.clock.advanceTime(MS_PER_HOUR);
+  return { first, second, actuals };
+}
+
+test('a trip at a new fuel price does not reopen a day closed on the other phone', async ({ server }) => {
+  const { first, second, actuals } = await closeDayOnSecondPhone(server);
   first.settings.saveManualFuelPrice('regular', fromPesos(25));
   addTrip(first);
   await syncSequentially(first, second);
@@ -111,13 +117,7 @@ test('a trip at a new fuel price does not reopen a day closed on the other phone
 });
 
 test('a new fixed cost does not reopen a day closed on the other phone', async ({ server }) => {
-  const { first, second } = await startTwoPhones(server);
-  planDay(first);
-  await syncSequentially(first, second);
-  const actuals = { actualPayout: fromPesos(900), actualDistanceMetres: null };
-  server.ports.clock.advanceTime(MS_PER_HOUR);
-  second.session.closeDay(second.days.getCurrentDate(), actuals);
-  server.ports.clock.advanceTime(MS_PER_HOUR);
+  const { first, second, actuals } = await closeDayOnSecondPhone(server);
   first.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
   await syncSequentially(first, second);
 

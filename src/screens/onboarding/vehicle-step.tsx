@@ -1,29 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../ui/button';
-import { ScreenBody } from '../../ui/screen-body';
 import { SingleChoice } from '../../ui/single-choice';
-import { RouteFrame } from '../shared/screen';
 import { useLocalization } from '../shared/use-localization';
 import { useServices } from '../shared/use-services';
 import { useWrite } from '../shared/use-write';
 import { useVehicleOptions } from '../vehicle/use-vehicle-options';
 import { useVehicleForm, VehicleFields } from '../vehicle/vehicle-form';
-import { useStepLabel } from './onboarding-step';
+import { StepBody, StepFrame } from './onboarding-step';
 
 export function VehicleStep() {
-  const { title } = useLocalization().messages.onboarding.vehicle;
-  const stepLabel = useStepLabel('vehicle');
   return (
-    <RouteFrame title={title} subtitle={stepLabel}>
+    <StepFrame name="vehicle">
       <FirstVehicleForm />
-    </RouteFrame>
+    </StepFrame>
   );
 }
 
 function FirstVehicleForm() {
   const navigation = useNavigation();
-  const { common, onboarding } = useLocalization().messages;
+  const { onboarding } = useLocalization().messages;
   const { settings } = useServices();
   const runWrite = useWrite();
   const vehicleOptions = useVehicleOptions();
@@ -36,7 +31,7 @@ function FirstVehicleForm() {
   });
 
   return (
-    <ScreenBody footer={<Button label={common.continue} onPress={saveVehicle} />}>
+    <StepBody onContinue={saveVehicle}>
       <SingleChoice
         label={onboarding.vehicle.type}
         options={vehicleOptions}
@@ -44,6 +39,6 @@ function FirstVehicleForm() {
         onChange={setType}
       />
       <VehicleFields form={form} type={type} onSubmit={saveVehicle} />
-    </ScreenBody>
+    </StepBody>
   );
 }

@@ -1,16 +1,29 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { BACKUP_ENDPOINTS } from '../../contract/backups';
-import { authenticateRequest } from '../accounts/sessions';
+import { authenticateRequest, getTokenHash } from '../accounts/sessions';
 import type { Database } from '../database/database';
 import { addEndpoint } from '../http/endpoints';
 import { pullBackup } from './pull-backup';
 import { pushBackup } from './push-backup';
+import { assertRevisionSent, saveSentRevision } from './sent-revision';
 
 export function registerBackupRoutes(app: FastifyInstance, database: Database): void {
-  addEndpoint(app, BACKUP_ENDPOINTS.pull, async (input, request) =>
-    pullBackup(database, await authenticateRequest(database, request), input),
+  async function handleSync<Reply extends { revision: number }>(
+    request: FastifyRequest,
+    phoneRevision: number,
+    createReply: (accountId: string) => Promise<Reply>,
+  ): Promise<Reply> {
+    const accountId = await authenticateRequest(database, request);
+    await assertRevisionSent(database, getTokenHash(request), phoneRevision);
+    const reply = await createReply(accountId);
+    await saveSentRevision(database, getTokenHash(request), reply.revision);
+    return reply;
+  }
+
+  addEndpoint(app, BACKUP_ENDPOINTS.pull, (input, request) =>
+    handleSync(request, input.afterRevision, (accountId) => pullBackup(database, accountId, input)),
   );
-  addEndpoint(app, BACKUP_ENDPOINTS.push, async (input, request) =>
-    pushBackup(database, await authenticateRequest(database, request), input),
+  addEndpoint(app, BACKUP_ENDPOINTS.push, (input, request) =>
+    handleSync(request, input.baseRevision, (accountId) => pushBackup(database, accountId, input)),
   );
 }

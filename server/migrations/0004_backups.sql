@@ -10,6 +10,9 @@ CREATE TABLE backups (
   byte_count integer NOT NULL
 );
 
+-- The highest revision of the account's backup that the server has sent to this session.
+ALTER TABLE sessions ADD COLUMN sent_revision integer NOT NULL DEFAULT 0;
+
 CREATE TABLE backup_units (
   account_id uuid NOT NULL REFERENCES backups ON DELETE CASCADE,
   key text NOT NULL,

@@ -81,6 +81,15 @@ test.each([
   expect(await driver.getOutcome(pull, input)).toBe(expectedOutcome);
 });
 
+test('a revision lost with the database stays unknown after another phone reuses its number', async () => {
+  const { driver, revision } = await createDriverWithBackup(1);
+  await database.query('DELETE FROM backups WHERE account_id = $1', [driver.userId]);
+  await database.query('UPDATE sessions SET sent_revision = 0 WHERE account_id = $1', [driver.userId]);
+  const otherPhone = await signIn(driver.email);
+  await otherPhone.callEndpoint(push, createPush(0, createDayUnit(1), createDayUnit(2)));
+  expect(await driver.getOutcome(pull, { afterRevision: revision })).toBe('backupRevisionUnknown');
+});
+
 test('of two simultaneous pushes to two copies, one is stored and the other is stale', async () => {
   const driver = await signIn();
   const clients = [driver, new ApiClient(await startCopy(), driver.token)];

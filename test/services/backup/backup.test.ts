@@ -88,12 +88,20 @@ describe('upload', () => {
     expect(server.findAccount('other@example.com').backup.units).toHaveLength(31);
   });
 
-  test('a server that lost the backup receives every day again', async ({ server }) => {
-    const app = await startBackedUpApp(server, 3);
-    server.findAccount().backup = { country: null, savedAt: null, revision: 0, units: [] };
+  test('a server restored from a dump receives the lost days, also after another phone has pushed', async ({
+    server,
+  }) => {
+    const app = await startBackedUpApp(server, 1);
+    const otherPhone = await startRestoredApp(server);
+    const accountDump = structuredClone(server.findAccount());
+    recordDays(app, 2);
+    await app.backup.syncBackup();
+    Object.assign(server.findAccount(), accountDump);
+    recordDays(otherPhone, 5);
+    await otherPhone.backup.syncBackup();
     await app.backup.syncBackup();
 
-    expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));
+    expect((await startRestoredApp(server)).days.listRecordedDates()).toHaveLength(1 + 2 + 5);
   });
 
   test('the country can still change before the first record', async ({ server }) => {

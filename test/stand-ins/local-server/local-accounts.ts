@@ -75,6 +75,7 @@ function createAccount(): LocalAccount {
   return {
     userId: createRandomDigits(20),
     tokens: [],
+    sentRevisionsByToken: {},
     trialDates: [],
     subscription: {
       productId: PRODUCT_ID,

@@ -8,25 +8,27 @@ export const LOCAL_PAGE_UNIT_COUNT = 10;
 export function createLocalBackups({ clock, handleSessionCall }: LocalContext): Backups {
   return {
     pullPage: (token, afterRevision, country) =>
-      handleSessionCall(token, ({ backup }) => {
+      handleSessionCall(token, ({ backup, sentRevisionsByToken }) => {
         if (country && backup.country && country !== backup.country) return fail('backupCountryMismatch');
-        if (afterRevision > backup.revision) return fail('backupRevisionUnknown');
+        if (afterRevision > (sentRevisionsByToken[token] ?? 0)) return fail('backupRevisionUnknown');
 
         const changedUnits = backup.units.filter((unit) => unit.revision > afterRevision);
         const pageUnits = changedUnits.slice(0, LOCAL_PAGE_UNIT_COUNT);
+        const revision = pageUnits.at(-1)?.revision ?? backup.revision;
+        sentRevisionsByToken[token] = Math.max(sentRevisionsByToken[token] ?? 0, revision);
         return succeed({
           country: backup.country,
           savedAt: backup.savedAt,
           units: pageUnits.map(({ revision: _revision, ...unit }) => unit),
-          revision: pageUnits.at(-1)?.revision ?? backup.revision,
+          revision,
           remainingUnitCount: changedUnits.length - pageUnits.length,
         });
       }),
 
     pushUnits: (token, { country, baseRevision, units }) =>
-      handleSessionCall(token, ({ backup }) => {
+      handleSessionCall(token, ({ backup, sentRevisionsByToken }) => {
         if (backup.country && country !== backup.country) return fail('backupCountryMismatch');
-        if (baseRevision > backup.revision) return fail('backupRevisionUnknown');
+        if (baseRevision > (sentRevisionsByToken[token] ?? 0)) return fail('backupRevisionUnknown');
         if (baseRevision < backup.revision) return fail('backupStale');
         if (
           units.some(({ document }) => new TextEncoder().encode(document).length > BACKUP_LIMITS.maxUnitBytes)
@@ -42,6 +44,7 @@ export function createLocalBackups({ clock, handleSessionCall }: LocalContext): 
         backup.country = country;
         backup.revision += units.length;
         backup.savedAt = clock.getEpochMs();
+        sentRevisionsByToken[token] = backup.revision;
         return succeed({ revision: backup.revision, savedAt: backup.savedAt });
       }),
   };

@@ -8,6 +8,8 @@ import type { ServerFailure, ServerResult } from '../../../src/ports/server-resu
 export interface LocalAccount {
   userId: string;
   tokens: string[];
+  /** The highest backup revision that each session has received. */
+  sentRevisionsByToken: Record<string, number>;
   trialDates: string[];
   subscription: SubscriptionStatus;
   backup: {

@@ -18,6 +18,8 @@ export interface DayPlan extends FuelRate {
   actualDistanceMetres: number | null;
   /** Epoch ms. */
   closedAt: number | null;
+  /** Tells a reopened day from one that another phone planned without knowing that it was closed. */
+  closeCount: number;
 }
 
 export function getPlannedMs(plan: Pick<DayPlan, 'plannedHours'>): number {

@@ -44,7 +44,7 @@ export function startServices(ports: Ports) {
   const notices = createSessionNotices(store.changes);
   const session = createSessionRunner({ ...common, days, plans, entitlement, sessionLog, offers, notices });
 
-  const backup = createBackupService({ ...common, plans, account });
+  const backup = createBackupService({ ...common, plans, session, account });
   const deletion = createDeletionService({ ...common, account, session, stations });
 
   recoverSession({ session, sessionLog, notices });

@@ -44,8 +44,11 @@ export function createBackupTable<Row extends SqlRecord<Row>>(
   const serializeVersion = ({ unit, row }: RecordVersion<Row>) =>
     JSON.stringify([unit, row && columns.map((column) => row[column])]);
 
-  /** A total order, so that every phone keeps the same version: by stamp, then deletion, then content. */
+  const getPrecedence = ({ row }: RecordVersion<Row>) => (row && definition.getPrecedence?.(row)) ?? 0;
+
+  /** A total order, so that every phone keeps the same version. */
   function isNewer(first: RecordVersion<Row>, second: RecordVersion<Row>): boolean {
+    if (getPrecedence(first) !== getPrecedence(second)) return getPrecedence(first) > getPrecedence(second);
     if (first.changedAt !== second.changedAt) return first.changedAt > second.changedAt;
     if ((first.row === null) !== (second.row === null)) return first.row === null;
     return serializeVersion(first) > serializeVersion(second);

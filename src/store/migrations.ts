@@ -35,6 +35,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       actualPayout INTEGER,
       actualDistanceMetres INTEGER,
       closedAt INTEGER,
+      closeCount INTEGER NOT NULL,
       changedAt INTEGER NOT NULL
     ) STRICT`,
     `CREATE TABLE sessions (

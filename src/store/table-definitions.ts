@@ -14,6 +14,8 @@ export interface TableDefinition<Row> {
   columns: readonly (keyof Row & string)[];
   /** The backup unit that holds the record: its date, or `SETTINGS_UNIT_KEY`. */
   getUnit(row: Row): string;
+  /** In a merge, the version with the higher precedence wins, whatever the stamps. */
+  getPrecedence?(row: Row): number;
 }
 
 export interface PreferenceRow {
@@ -59,8 +61,10 @@ export const PLANS_TABLE: TableDefinition<DayPlan> = {
     'actualPayout',
     'actualDistanceMetres',
     'closedAt',
+    'closeCount',
   ],
   getUnit: getDateUnit,
+  getPrecedence: (plan) => plan.closeCount,
 };
 
 export const SESSIONS_TABLE: TableDefinition<Session> = {

@@ -5,7 +5,7 @@ import { syncUnits } from './sync';
 import type { BackupFailure, BackupResult, SyncContext, SyncProgress } from './sync-context';
 import { createSyncCursor, INITIAL_POSITION } from './sync-cursor';
 
-type Dependencies = Pick<SyncContext, 'backups' | 'store' | 'settings' | 'plans' | 'account'>;
+type Dependencies = Pick<SyncContext, 'backups' | 'store' | 'settings' | 'plans' | 'session' | 'account'>;
 
 interface SyncState {
   runningSync: Promise<BackupResult> | null;
@@ -22,7 +22,8 @@ const createSyncState = (): SyncState => ({
   failureCount: 0,
 });
 
-export function createBackupService({ backups, store, settings, plans, account }: Dependencies) {
+export function createBackupService(dependencies: Dependencies) {
+  const { store, settings, account } = dependencies;
   const backupStore = createBackupStore(store.connection);
   const cursor = createSyncCursor(store);
   let currentState = createSyncState();
@@ -38,7 +39,7 @@ export function createBackupService({ backups, store, settings, plans, account }
       store.changes.notifyListeners();
     }
 
-    const context = { backups, store, backupStore, settings, plans, account, cursor, reportProgress };
+    const context = { ...dependencies, backupStore, cursor, reportProgress };
     const result = await syncUnits(context).catch(() => fail('storageFailed'));
     state.runningSync = null;
     state.lastFailure = result.ok ? null : result.error;

@@ -6,7 +6,7 @@ import { BACKUP_FORMAT_VERSION, decodeUnit } from './unit-codec';
 
 /** Merges what changed on the server, one page in each transaction. */
 export async function pullUnits(context: SyncContext): Promise<BackupResult> {
-  const { backups, settings, account, cursor, reportProgress } = context;
+  const { backups, settings, session, account, cursor, reportProgress } = context;
   let doneUnitCount = 0;
 
   while (true) {
@@ -19,6 +19,7 @@ export async function pullUnits(context: SyncContext): Promise<BackupResult> {
     const failure = findPageFailure(context, page);
     if (failure) return fail(failure);
     savePage(context, page);
+    session.stopSessionIfDayClosed();
     if (page.remainingUnitCount === 0) return succeed(null);
 
     doneUnitCount += page.units.length;

@@ -4,6 +4,7 @@ import type { BackupStore } from '../../store/backup-store';
 import type { Store } from '../../store/store';
 import type { AccountFailure, AccountService } from '../account/account';
 import type { PlanService } from '../ledger/plans';
+import type { SessionRunner } from '../session/session-runner';
 import type { SettingsService } from '../settings';
 import type { SyncCursor } from './sync-cursor';
 
@@ -36,6 +37,7 @@ export interface SyncContext {
   backupStore: BackupStore;
   settings: SettingsService;
   plans: PlanService;
+  session: SessionRunner;
   account: AccountService;
   cursor: SyncCursor;
   reportProgress(progress: SyncProgress): void;

@@ -43,6 +43,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
       const fixedCost = getFixedCost(date);
       store.plans.saveRecord({
         ...OPEN_DAY,
+        closeCount: 0,
         ...previousPlan,
         ...input,
         kmPerLitre,
@@ -86,7 +87,10 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
   }
 
   function createClosedPlan(date: LocalDate, actuals: DayActuals): DayPlan {
-    return { ...getEffectivePlan(date), ...actuals, closedAt: clock.getEpochMs() };
+    const plan = getEffectivePlan(date);
+    const isCorrection = plan.closedAt !== null;
+    const closeCount = isCorrection ? plan.closeCount : plan.closeCount + 1;
+    return { ...plan, ...actuals, closedAt: clock.getEpochMs(), closeCount };
   }
 
   function previewClosedDay(date: LocalDate, actuals: DayActuals): Day {

@@ -118,9 +118,14 @@ export function createSessionRunner(dependencies: Dependencies) {
     if (session && hasPauseExpired(session, clock.getLocalDate(), clock.getEpochMs())) stopSession();
   }
 
+  function stopSessionIfDayClosed(): void {
+    const session = sessionLog.findOpenSession();
+    if (session && plans.getEffectivePlan(session.date).closedAt !== null) stopSession();
+  }
+
   function closeDay(date: LocalDate, actuals: DayActuals): void {
     plans.closePlan(date, actuals);
-    if (sessionLog.findOpenSession()?.date === date) stopSession();
+    stopSessionIfDayClosed();
   }
 
   /** Stops capture and clears memory without a write, so that data can be deleted from a full disk. */
@@ -140,6 +145,7 @@ export function createSessionRunner(dependencies: Dependencies) {
     startSession,
     pauseSession,
     stopSession,
+    stopSessionIfDayClosed,
     closeDay,
     handleCaptureEnded,
     endExpiredSession,

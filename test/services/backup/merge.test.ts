@@ -124,6 +124,51 @@ test('a new fixed cost does not reopen a day closed on the other phone', async (
   expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
 });
 
+test('a new goal does not reopen a day closed on the other phone', async ({ server }) => {
+  const { first, second, actuals } = await closeDayOnSecondPhone(server);
+  planDay(first, 2000);
+  await syncSequentially(first, second);
+
+  expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
+});
+
+test('a day planned before signing in keeps the payout typed on the old phone', async ({ server }) => {
+  const { second, actuals } = await closeDayOnSecondPhone(server);
+  await syncSequentially(second);
+  const newPhone = startPlannedApp(server.ports);
+  await signIn(newPhone, server);
+
+  expect(newPhone.days.getCurrentDay().plan).toMatchObject(actuals);
+});
+
+test('a session stops when its day was closed on the other phone', async ({ server }) => {
+  const { first, second } = await closeDayOnSecondPhone(server);
+  expect(await first.session.startSession()).toBe('started');
+  await syncSequentially(second, first);
+
+  expect(first.session.getState()).toBe('idle');
+});
+
+test('reopening a day reaches the other phone', async ({ server }) => {
+  const { first, second } = await closeDayOnSecondPhone(server);
+  await syncSequentially(second, first);
+  first.plans.reopenPlan(first.days.getCurrentDate());
+  await syncSequentially(first, second);
+
+  expect(second.days.getCurrentDay().plan).toMatchObject({ closedAt: null, actualPayout: null });
+});
+
+test('the later payout wins, however often the other phone corrected its own', async ({ server }) => {
+  const { first, second, actuals } = await closeDayOnSecondPhone(server);
+  const date = first.days.getCurrentDate();
+  second.session.closeDay(date, { ...actuals, actualPayout: fromPesos(950) });
+  server.ports.clock.advanceTime(MS_PER_HOUR);
+  first.session.closeDay(date, { ...actuals, actualPayout: fromPesos(1000) });
+  await syncSequentially(first, second);
+
+  expect(second.days.getDay(date).plan.actualPayout).toBe(fromPesos(1000));
+});
+
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(1),
   action: fc.constantFrom('addTrip', 'addExpense', 'edit', 'edit', 'delete', 'sync', 'sync', 'toggleOffline'),

@@ -22,15 +22,8 @@ export async function readBackupHead(transaction: Queryable, accountId: string):
   return head ?? EMPTY_HEAD;
 }
 
-/** Throws unless a phone at `revision` and in `country` can be following this backup. */
-export function assertSameBackup(head: BackupHead, revision: number, country: CountryCode | undefined): void {
+export function assertSameCountry(head: BackupHead, country: CountryCode | undefined): void {
   if (country && head.country && country !== head.country) {
     throw new ApiError('backupCountryMismatch', `The backup's country is ${head.country}, not ${country}.`);
-  }
-  if (revision > head.revision) {
-    throw new ApiError(
-      'backupRevisionUnknown',
-      `Revision ${revision} is ahead of the backup's ${head.revision}.`,
-    );
   }
 }

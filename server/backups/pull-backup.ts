@@ -1,7 +1,7 @@
 import type { BackupPage } from '../../contract/backups';
 import type { CountryCode } from '../../src/domain/countries';
 import type { Database, Queryable } from '../database/database';
-import { assertSameBackup, readBackupHead } from './backup-head';
+import { assertSameCountry, readBackupHead } from './backup-head';
 
 /** Pages are small because the phone merges each one in a single synchronous transaction. */
 const MAX_PAGE_UNIT_COUNT = 25;
@@ -44,7 +44,7 @@ export function pullBackup(
     // All three queries must see one snapshot while another phone pushes.
     await transaction.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ');
     const head = await readBackupHead(transaction, accountId);
-    assertSameBackup(head, afterRevision, country);
+    assertSameCountry(head, country);
 
     const rows = await readUnitPage(transaction, accountId, afterRevision);
     const revision = rows.at(-1)?.revision ?? head.revision;

@@ -2,7 +2,7 @@ import { BACKUP_LIMITS, type BackupPush, type BackupReceipt, type BackupUnit } f
 import { createUnauthorizedError } from '../accounts/sessions';
 import type { Database, Queryable } from '../database/database';
 import { ApiError } from '../http/api-error';
-import { assertSameBackup, type BackupHead, readBackupHead } from './backup-head';
+import { assertSameCountry, type BackupHead, readBackupHead } from './backup-head';
 
 type BackupSize = Pick<BackupHead, 'unitCount' | 'byteCount'>;
 
@@ -71,7 +71,7 @@ export function pushBackup(database: Database, accountId: string, push: BackupPu
   return database.runTransaction(async (transaction) => {
     await lockAccount(transaction, accountId);
     const head = await readBackupHead(transaction, accountId);
-    assertSameBackup(head, baseRevision, country);
+    assertSameCountry(head, country);
     if (baseRevision < head.revision) {
       throw new ApiError(
         'backupStale',

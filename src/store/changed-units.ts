@@ -15,6 +15,9 @@ export function createChangedUnits({ execute }: Connection) {
       );
     },
 
+    findChangedUnit: (unit: string) =>
+      execute<ChangedUnit>('SELECT unit, changeCount FROM changedUnits WHERE unit = ?', [unit])[0] ?? null,
+
     /** The settings first, then the days from the newest. SQLite reads a negative limit as no limit. */
     listChangedUnits: (excludedUnits: string[], limit = -1) =>
       execute<ChangedUnit>(

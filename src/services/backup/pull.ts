@@ -1,8 +1,9 @@
 import { type BackupPage, type BackupUnit, SETTINGS_UNIT_KEY } from '../../../contract/backups';
 import type { CountryCode } from '../../domain/countries';
 import { fail, succeed } from '../../domain/result';
+import type { BackupStore } from '../../store/backup-store';
 import type { BackupFailure, BackupResult, SyncContext } from './sync-context';
-import { BACKUP_FORMAT_VERSION, decodeUnit } from './unit-codec';
+import { BACKUP_FORMAT_VERSION, decodeUnit, encodeUnit } from './unit-codec';
 
 /** Merges what changed on the server, one page in each transaction. */
 export async function pullUnits(context: SyncContext): Promise<BackupResult> {
@@ -70,10 +71,19 @@ function mergeUnits({ backupStore, cursor }: SyncContext, units: BackupUnit[], c
     const content = decodeUnit(unit, country);
     if (content) {
       backupStore.mergeUnit(unit.key, content);
+      skipIdenticalUpload(backupStore, unit);
       corruptUnits.delete(unit.key);
     } else {
       corruptUnits.add(unit.key);
     }
   }
   cursor.updatePosition({ corruptUnits: [...corruptUnits] });
+}
+
+/** A new sign-in marks every unit as changed, although the server has most of them. */
+function skipIdenticalUpload(backupStore: BackupStore, { key, document }: BackupUnit): void {
+  const change = backupStore.findChangedUnit(key);
+  if (change && encodeUnit(key, backupStore.readUnit(key)).document === document) {
+    backupStore.clearChangedUnit(change);
+  }
 }

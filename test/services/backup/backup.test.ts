@@ -20,6 +20,7 @@ import {
   getNetPesos,
   planDay,
   receiveOffer,
+  START_DATE,
   startCapturingApp,
 } from '../../support/driver';
 
@@ -86,6 +87,16 @@ describe('upload', () => {
     await signIn(app, server, 'other@example.com');
 
     expect(server.findAccount('other@example.com').backup.units).toHaveLength(31);
+  });
+
+  test('signing in again uploads only the day that changed meanwhile', async ({ server }) => {
+    const app = await startBackedUpApp(server, 30);
+    await app.account.signOut();
+    addExpense(app, 'toll', 30, { date: START_DATE });
+    const pushUnits = vi.spyOn(server.ports.backups, 'pushUnits');
+    await signIn(app, server);
+
+    expect(pushUnits.mock.calls.flatMap(([, push]) => push.units)).toMatchObject([{ key: START_DATE }]);
   });
 
   test('a server restored from a dump receives the lost days, also after another phone has pushed', async ({

@@ -18,8 +18,14 @@ export interface DayPlan extends FuelRate {
   actualDistanceMetres: number | null;
   /** Epoch ms. */
   closedAt: number | null;
-  /** Tells a reopened day from one that another phone planned without knowing that it was closed. */
-  closeCount: number;
+  /** How often actuals were typed into a plan without any. Tells a merge whether null ones were cleared. */
+  actualsEntryCount: number;
+}
+
+export type DayActuals = Pick<DayPlan, 'actualPayout' | 'actualDistanceMetres'>;
+
+export function hasActuals({ actualPayout, actualDistanceMetres }: DayActuals): boolean {
+  return actualPayout !== null || actualDistanceMetres !== null;
 }
 
 export function getPlannedMs(plan: Pick<DayPlan, 'plannedHours'>): number {

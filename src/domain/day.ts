@@ -1,4 +1,4 @@
-import type { DayPlan } from './day-plan';
+import { type DayPlan, hasActuals } from './day-plan';
 import { type Expense, type ExpenseCategory, isExpenseCharged } from './expense';
 import { estimateFuelCost, type FuelRate } from './fuel';
 import { type GoalProgress, getGoalProgress } from './goal';
@@ -88,8 +88,7 @@ function estimateDistanceFuel(
 /** A past day that was planned but never driven is not a working day. */
 function getFixedCost({ date, plan, trips, sessions }: DayRecords, currentDate: LocalDate): Centavos {
   if (!plan) return ZERO_CENTAVOS;
-  const hasActuals = plan.actualPayout !== null || plan.actualDistanceMetres !== null;
-  const wasDriven = trips.length > 0 || sessions.length > 0 || hasActuals;
+  const wasDriven = trips.length > 0 || sessions.length > 0 || hasActuals(plan);
   return wasDriven || date >= currentDate ? plan.fixedCost : ZERO_CENTAVOS;
 }
 

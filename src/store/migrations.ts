@@ -35,7 +35,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       actualPayout INTEGER,
       actualDistanceMetres INTEGER,
       closedAt INTEGER,
-      closeCount INTEGER NOT NULL,
+      actualsEntryCount INTEGER NOT NULL,
       changedAt INTEGER NOT NULL
     ) STRICT`,
     `CREATE TABLE sessions (

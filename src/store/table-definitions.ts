@@ -61,10 +61,10 @@ export const PLANS_TABLE: TableDefinition<DayPlan> = {
     'actualPayout',
     'actualDistanceMetres',
     'closedAt',
-    'closeCount',
+    'actualsEntryCount',
   ],
   getUnit: getDateUnit,
-  getPrecedence: (plan) => plan.closeCount,
+  getPrecedence: (plan) => plan.actualsEntryCount,
 };
 
 export const SESSIONS_TABLE: TableDefinition<Session> = {

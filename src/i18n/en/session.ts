@@ -74,5 +74,9 @@ export const session: Messages['session'] = {
       title: "Part of your session wasn't saved",
       message: 'Free some space on your phone, and check that no trip is missing.',
     },
+    dayClosedElsewhere: {
+      title: 'This day is closed in your backup',
+      message: 'Rinde stopped reading offers. To keep driving, tap “Reopen day”.',
+    },
   },
 };

@@ -72,5 +72,9 @@ export const session = {
       title: 'Algo de tu turno no se guardó',
       message: 'Libera espacio en tu teléfono y revisa que no te falte ningún viaje.',
     },
+    dayClosedElsewhere: {
+      title: 'Este día ya está cerrado en tu respaldo',
+      message: 'Rinde dejó de leer ofertas. Si vas a seguir, toca “Reabrir día”.',
+    },
   },
 };

@@ -1,5 +1,5 @@
+import type { DayActuals } from '../../domain/day-plan';
 import type { LocalDate } from '../../domain/local-date';
-import type { DayActuals } from '../../services/ledger/plans';
 import { DayBreakdown } from '../day/day-breakdown';
 import { NetRates } from '../day/net-rates';
 import { FormField } from '../shared/form-field';

@@ -1,7 +1,7 @@
+import type { DayActuals } from '../../domain/day-plan';
 import { allowBlank } from '../../domain/input/parsers';
 import type { LocalDate } from '../../domain/local-date';
 import { toKm } from '../../domain/units';
-import type { DayActuals } from '../../services/ledger/plans';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
 import { useServiceData } from '../shared/use-service-data';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { DayPlan } from '../../domain/day-plan';
+import { type DayPlan, hasActuals } from '../../domain/day-plan';
 import { Button } from '../../ui/button';
 import { Columns } from '../../ui/columns';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
@@ -12,14 +12,13 @@ export function ClosedDayControls({ plan }: { plan: DayPlan }) {
   const { navigate } = useNavigation();
   const { common, today } = useLocalization().messages;
   const text = today.closedDay;
-  const { plans } = useServices();
+  const { session } = useServices();
   const runWrite = useWrite();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasTypedTotals = plan.actualPayout !== null || plan.actualDistanceMetres !== null;
 
   function reopenDay(): void {
     setIsConfirming(false);
-    runWrite(() => plans.reopenPlan(plan.date));
+    runWrite(() => session.reopenDay(plan.date));
   }
 
   return (
@@ -29,7 +28,7 @@ export function ClosedDayControls({ plan }: { plan: DayPlan }) {
         <Button
           label={text.reopen}
           variant="secondary"
-          onPress={hasTypedTotals ? () => setIsConfirming(true) : reopenDay}
+          onPress={hasActuals(plan) ? () => setIsConfirming(true) : reopenDay}
         />
       </Columns>
       {isConfirming && (

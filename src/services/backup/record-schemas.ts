@@ -74,7 +74,7 @@ const createPlanSchema = () =>
     actualPayout: Amount.or('null'),
     actualDistanceMetres: Quantity.or('null'),
     closedAt: EpochMsField.or('null'),
-    closeCount: Quantity,
+    actualsEntryCount: Quantity,
   });
 
 const createSessionSchema = () =>

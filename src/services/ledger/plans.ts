@@ -1,5 +1,5 @@
 import { type Day, summarizeDay } from '../../domain/day';
-import type { DayPlan } from '../../domain/day-plan';
+import { type DayActuals, type DayPlan, hasActuals } from '../../domain/day-plan';
 import type { LocalDate } from '../../domain/local-date';
 import type { Centavos } from '../../domain/money';
 import type { Ports } from '../../ports/ports';
@@ -10,7 +10,6 @@ import type { DayService } from './days';
 type Dependencies = Pick<Ports, 'clock'> & { store: Store; settings: SettingsService; days: DayService };
 
 type PlanInput = Pick<DayPlan, 'date' | 'goalNet' | 'plannedHours' | 'vehicleType'>;
-export type DayActuals = Pick<DayPlan, 'actualPayout' | 'actualDistanceMetres'>;
 
 const OPEN_DAY = { actualPayout: null, actualDistanceMetres: null, closedAt: null };
 
@@ -43,7 +42,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
       const fixedCost = getFixedCost(date);
       store.plans.saveRecord({
         ...OPEN_DAY,
-        closeCount: 0,
+        actualsEntryCount: 0,
         ...previousPlan,
         ...input,
         kmPerLitre,
@@ -88,9 +87,9 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
 
   function createClosedPlan(date: LocalDate, actuals: DayActuals): DayPlan {
     const plan = getEffectivePlan(date);
-    const isCorrection = plan.closedAt !== null;
-    const closeCount = isCorrection ? plan.closeCount : plan.closeCount + 1;
-    return { ...plan, ...actuals, closedAt: clock.getEpochMs(), closeCount };
+    const isNewEntry = hasActuals(actuals) && !hasActuals(plan);
+    const actualsEntryCount = plan.actualsEntryCount + (isNewEntry ? 1 : 0);
+    return { ...plan, ...actuals, closedAt: clock.getEpochMs(), actualsEntryCount };
   }
 
   function previewClosedDay(date: LocalDate, actuals: DayActuals): Day {
@@ -102,6 +101,7 @@ export function createPlanService({ store, clock, settings, days }: Dependencies
 
   return {
     findPlan: store.plans.findRecord,
+    isDayClosed: (date: LocalDate) => typeof store.plans.findRecord(date)?.closedAt === 'number',
     findLatestPlan: store.plans.findLatestRecord,
     getEffectivePlan,
     getFixedCost,

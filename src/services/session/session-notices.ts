@@ -1,7 +1,8 @@
 import type { ChangeNotifier } from '../../store/change-notifier';
 
 /** Something that happened out of the driver's sight, which Today reports. */
-export type SessionNotice = 'notificationsDenied' | 'cannotSee' | 'processKilled' | 'saveFailed';
+export type SessionNotice =
+  'notificationsDenied' | 'cannotSee' | 'processKilled' | 'saveFailed' | 'dayClosedElsewhere';
 
 export function createSessionNotices(changes: ChangeNotifier) {
   const notices = new Set<SessionNotice>();

@@ -1,9 +1,10 @@
+import type { DayActuals } from '../../domain/day-plan';
 import type { LocalDate } from '../../domain/local-date';
 import { hasPauseExpired } from '../../domain/session';
 import type { Ports } from '../../ports/ports';
 import type { Store } from '../../store/store';
 import type { DayService } from '../ledger/days';
-import type { DayActuals, PlanService } from '../ledger/plans';
+import type { PlanService } from '../ledger/plans';
 import type { SettingsService } from '../settings';
 import { createCaptureConfig, createSessionStatus } from './bubble-content';
 import type { OfferQueue } from './offer-queue';
@@ -76,6 +77,12 @@ export function createSessionRunner(dependencies: Dependencies) {
       getStatus(),
     );
     if (result !== 'started') return result === 'refused' ? 'captureRefused' : 'captureFailed';
+    // A sync can close the day while the consent dialog is open.
+    if (plans.isDayClosed(date)) {
+      offerReader.stopCapture();
+      notices.addNotice('dayClosedElsewhere');
+      return 'dayClosed';
+    }
 
     try {
       if (!sessionLog.findOpenSession()) openSession(date);
@@ -118,14 +125,22 @@ export function createSessionRunner(dependencies: Dependencies) {
     if (session && hasPauseExpired(session, clock.getLocalDate(), clock.getEpochMs())) stopSession();
   }
 
-  function stopSessionIfDayClosed(): void {
-    const session = sessionLog.findOpenSession();
-    if (session && plans.getEffectivePlan(session.date).closedAt !== null) stopSession();
-  }
-
   function closeDay(date: LocalDate, actuals: DayActuals): void {
     plans.closePlan(date, actuals);
-    stopSessionIfDayClosed();
+    if (sessionLog.findOpenSession()?.date === date) stopSession();
+  }
+
+  function reopenDay(date: LocalDate): void {
+    plans.reopenPlan(date);
+    notices.dismissNotice('dayClosedElsewhere');
+  }
+
+  /** For a plan merged from the backup. Its payout would hide every later trip. */
+  function stopSessionIfDayClosed(): void {
+    const session = sessionLog.findOpenSession();
+    if (!session || !plans.isDayClosed(session.date)) return;
+    stopSession();
+    notices.addNotice('dayClosedElsewhere');
   }
 
   /** Stops capture and clears memory without a write, so that data can be deleted from a full disk. */
@@ -147,6 +162,7 @@ export function createSessionRunner(dependencies: Dependencies) {
     stopSession,
     stopSessionIfDayClosed,
     closeDay,
+    reopenDay,
     handleCaptureEnded,
     endExpiredSession,
     discardSession,

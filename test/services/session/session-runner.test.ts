@@ -37,6 +37,16 @@ describe('starting', () => {
     expect(app.notices.listNotices()).toEqual(['notificationsDenied']);
   });
 
+  test('on a day that closes during the consent dialog creates no session', async () => {
+    const app = startPlannedApp();
+
+    const outcome = app.session.startSession();
+    app.plans.closePlan(START_DATE, { actualPayout: null, actualDistanceMetres: null });
+
+    expect(await outcome).toBe('dayClosed');
+    expect(app.days.getCurrentDay().sessions).toEqual([]);
+  });
+
   test('twice at once creates one session', async () => {
     const app = startPlannedApp();
 

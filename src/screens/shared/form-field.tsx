@@ -1,5 +1,9 @@
+import { memo } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
+
+// A submit notifies each field twice, although its props stay the same.
+const MemoizedTextField = memo(TextField);
 
 interface FormFieldProps<Inputs extends FieldValues, Values>
   extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref'> {
@@ -11,7 +15,7 @@ export function FormField<Inputs extends FieldValues, Values>(props: FormFieldPr
   const { control, name, ...textFieldProps } = props;
   const { field, fieldState } = useController({ control, name });
   return (
-    <TextField
+    <MemoizedTextField
       {...textFieldProps}
       ref={field.ref}
       value={field.value}

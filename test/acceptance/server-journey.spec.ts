@@ -1,9 +1,10 @@
 import pg from 'pg';
 import { startDevServer } from '../../dev/server/start-dev-server';
+import { fromPesos } from '../../src/domain/money';
 import { MS_PER_DAY } from '../../src/domain/units';
 import { createManualClock } from '../stand-ins/manual-clock';
 import { startAppAfterTrial } from '../support/account';
-import { startPlannedApp } from '../support/driver';
+import { START_DATE, startPlannedApp } from '../support/driver';
 import { createTestDatabase, type TestDatabase } from '../support/test-database';
 import {
   completeSignIn,
@@ -13,7 +14,7 @@ import {
   submitCode,
   tapSettingsRow,
 } from './support/account-flows';
-import { exportCsv } from './support/books-flows';
+import { exportCsv, openTab } from './support/books-flows';
 import { expectFigure } from './support/figures';
 import { expect, test } from './support/fixture';
 import { startSession, takeOffer, tapButton } from './support/flows';
@@ -42,6 +43,13 @@ const countRows = async (source: string) => (await pool.query(`SELECT FROM ${sou
 async function readMailedCode(): Promise<string> {
   const [message] = await (await fetch(`${backend.mailboxUrl}/messages`)).json();
   return message.code;
+}
+
+async function signInFromSettings(drive: Drive, email: string): Promise<void> {
+  await tapSettingsRow(drive, drive.messages.account.signIn.title);
+  await requestCode(drive, email);
+  await submitCode(drive, await readMailedCode());
+  await expectText(drive, drive.messages.account.signIn.done);
 }
 
 async function payOnCheckoutPage(drive: Drive): Promise<void> {
@@ -106,17 +114,31 @@ test('through the real server: trial ends, sign in, pay, drive, new phone, resto
   });
 });
 
+test('a new phone keeps the payout of a day that the old one closed', async ({ openDrive }) => {
+  const seed = startPlannedApp();
+  seed.session.closeDay(START_DATE, { actualPayout: fromPesos(900), actualDistanceMetres: null });
+  await signInFromSettings(await openDrive({ seed, backend }), 'closed-day@example.com');
+  await expect.poll(() => countRows(`backup_units WHERE document LIKE '%"actualPayout":90000%'`)).toBe(1);
+  const newPhone = await openDrive({
+    seed: startPlannedApp(),
+    startEpochMs: seed.ports.clock.getEpochMs() + 1000,
+    backend,
+  });
+  const { common, session, today } = newPhone.messages;
+  await startSession(newPhone);
+  await tapButton(newPhone, session.pause);
+
+  await signInFromSettings(newPhone, 'closed-day@example.com');
+  await openTab(newPhone, common.tabs.today);
+
+  await expectText(newPhone, session.notices.dayClosedElsewhere.title);
+  await expectFigure(newPhone, today.finalNet, '$900');
+});
+
 test('a driver signs a lost phone out from a new one', async ({ openDrive }) => {
-  async function openSignedInPhone() {
-    const drive = await openDrive({ seed: startPlannedApp(), language: 'en', backend });
-    await tapSettingsRow(drive, drive.messages.account.signIn.title);
-    await requestCode(drive, 'lost-phone@example.com');
-    await submitCode(drive, await readMailedCode());
-    await expectText(drive, drive.messages.account.signIn.done);
-    return drive;
-  }
-  const lostPhone = await openSignedInPhone();
-  const newPhone = await openSignedInPhone();
+  const lostPhone = await openDrive({ seed: startPlannedApp(), language: 'en', backend });
+  const newPhone = await openDrive({ seed: startPlannedApp(), language: 'en', backend });
+  for (const phone of [lostPhone, newPhone]) await signInFromSettings(phone, 'lost-phone@example.com');
 
   await tapSettingsRow(newPhone, newPhone.messages.account.accountAndBackup);
   await tapButton(newPhone, 'Sign out other phones');

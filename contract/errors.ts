@@ -16,7 +16,7 @@ export const ERROR_STATUSES = {
   alreadySubscribed: 409,
   /** Another phone has pushed since `baseRevision`: pull, merge and push again. */
   backupStale: 409,
-  /** The server has not sent this revision to the session: pull from revision 0, then push every unit. */
+  /** The server has not sent this revision to the session: pull from revision 0, then push what differs. */
   backupRevisionUnknown: 409,
   backupCountryMismatch: 409,
   /** A unit, or the whole backup, is over its limit. */

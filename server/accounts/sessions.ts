@@ -35,14 +35,26 @@ export async function createSession(database: Queryable, email: string): Promise
   return { token, userId: session.userId, email };
 }
 
-/** Returns the id of the account whose session token `request` bears, or throws `unauthorized`. */
-export async function authenticateRequest(database: Queryable, request: FastifyRequest): Promise<string> {
-  const [session] = await database.query<{ accountId: string }>(
-    'SELECT account_id AS "accountId" FROM sessions WHERE token_hash = $1',
+export interface StoredSession {
+  tokenHash: Buffer;
+  accountId: string;
+  sentRevision: number;
+}
+
+/** Returns the session whose token `request` bears, or throws `unauthorized`. */
+export async function readSession(database: Queryable, request: FastifyRequest): Promise<StoredSession> {
+  const [session] = await database.query<StoredSession>(
+    `SELECT token_hash AS "tokenHash", account_id AS "accountId", sent_revision AS "sentRevision"
+     FROM sessions WHERE token_hash = $1`,
     [getTokenHash(request)],
   );
   if (!session) throw createUnauthorizedError();
-  return session.accountId;
+  return session;
+}
+
+/** Returns the id of the request's account, or throws `unauthorized`. */
+export async function authenticateRequest(database: Queryable, request: FastifyRequest): Promise<string> {
+  return (await readSession(database, request)).accountId;
 }
 
 export async function revokeSession(database: Queryable, request: FastifyRequest): Promise<void> {

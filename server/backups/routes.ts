@@ -1,6 +1,6 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { BACKUP_ENDPOINTS } from '../../contract/backups';
-import { authenticateRequest, getTokenHash } from '../accounts/sessions';
+import { readSession } from '../accounts/sessions';
 import type { Database } from '../database/database';
 import { addEndpoint } from '../http/endpoints';
 import { pullBackup } from './pull-backup';
@@ -13,10 +13,10 @@ export function registerBackupRoutes(app: FastifyInstance, database: Database): 
     phoneRevision: number,
     createReply: (accountId: string) => Promise<Reply>,
   ): Promise<Reply> {
-    const accountId = await authenticateRequest(database, request);
-    await assertRevisionSent(database, getTokenHash(request), phoneRevision);
-    const reply = await createReply(accountId);
-    await saveSentRevision(database, getTokenHash(request), reply.revision);
+    const session = await readSession(database, request);
+    assertRevisionSent(session, phoneRevision);
+    const reply = await createReply(session.accountId);
+    await saveSentRevision(database, session, reply.revision);
     return reply;
   }
 

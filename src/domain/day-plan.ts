@@ -24,6 +24,8 @@ export interface DayPlan extends FuelRate {
 
 export type DayActuals = Pick<DayPlan, 'actualPayout' | 'actualDistanceMetres'>;
 
+export const NO_ACTUALS: DayActuals = { actualPayout: null, actualDistanceMetres: null };
+
 export function hasActuals({ actualPayout, actualDistanceMetres }: DayActuals): boolean {
   return actualPayout !== null || actualDistanceMetres !== null;
 }

@@ -1,11 +1,11 @@
-import type { DayActuals } from '../../domain/day-plan';
+import { type DayActuals, NO_ACTUALS } from '../../domain/day-plan';
 import type { LocalDate } from '../../domain/local-date';
 import { DayBreakdown } from '../day/day-breakdown';
 import { NetRates } from '../day/net-rates';
 import { FormField } from '../shared/form-field';
 import { useLocalization } from '../shared/use-localization';
 import { useServiceData } from '../shared/use-service-data';
-import { type ActualsForm, NO_ACTUALS } from './use-actuals-form';
+import type { ActualsForm } from './use-actuals-form';
 
 /** The real payout and distance, above the books that they would give. */
 export function ActualsFields({ date, form }: { date: LocalDate; form: ActualsForm }) {

@@ -1,12 +1,10 @@
-import type { DayActuals } from '../../domain/day-plan';
+import { NO_ACTUALS } from '../../domain/day-plan';
 import { allowBlank } from '../../domain/input/parsers';
 import type { LocalDate } from '../../domain/local-date';
 import { toKm } from '../../domain/units';
 import { useLocalization } from '../shared/use-localization';
 import { useParsedForm } from '../shared/use-parsed-form';
 import { useServiceData } from '../shared/use-service-data';
-
-export const NO_ACTUALS: DayActuals = { actualPayout: null, actualDistanceMetres: null };
 
 export function useActualsForm(date: LocalDate) {
   const { parsers, formatFieldValue, formatMoneyField } = useLocalization();

@@ -1,5 +1,5 @@
 import { type Day, summarizeDay } from '../../domain/day';
-import { type DayActuals, type DayPlan, hasActuals } from '../../domain/day-plan';
+import { type DayActuals, type DayPlan, hasActuals, NO_ACTUALS } from '../../domain/day-plan';
 import type { LocalDate } from '../../domain/local-date';
 import type { Centavos } from '../../domain/money';
 import type { Ports } from '../../ports/ports';
@@ -11,7 +11,7 @@ type Dependencies = Pick<Ports, 'clock'> & { store: Store; settings: SettingsSer
 
 type PlanInput = Pick<DayPlan, 'date' | 'goalNet' | 'plannedHours' | 'vehicleType'>;
 
-const OPEN_DAY = { actualPayout: null, actualDistanceMetres: null, closedAt: null };
+const OPEN_DAY = { ...NO_ACTUALS, closedAt: null };
 
 export function createPlanService({ store, clock, settings, days }: Dependencies) {
   const followsSettings = (plan: DayPlan) => plan.closedAt === null && plan.date === days.getCurrentDate();

@@ -99,6 +99,15 @@ describe('upload', () => {
     expect(pushUnits.mock.calls.flatMap(([, push]) => push.units)).toMatchObject([{ key: START_DATE }]);
   });
 
+  test('a server that lost the backup receives every day again', async ({ server }) => {
+    const app = await startBackedUpApp(server, 3);
+    server.findAccount().backup = { country: null, savedAt: null, revision: 0, units: [] };
+    server.findAccount().sentRevisionsByToken = {};
+    await app.backup.syncBackup();
+
+    expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));
+  });
+
   test('a server restored from a dump receives the lost days, also after another phone has pushed', async ({
     server,
   }) => {
@@ -112,7 +121,9 @@ describe('upload', () => {
     await otherPhone.backup.syncBackup();
     await app.backup.syncBackup();
 
-    expect((await startRestoredApp(server)).days.listRecordedDates()).toHaveLength(1 + 2 + 5);
+    const newPhone = await startRestoredApp(server);
+    expect(newPhone.days.listRecordedDates()).toHaveLength(1 + 2 + 5);
+    expect(dumpRecords(newPhone)).toEqual(dumpRecords(app));
   });
 
   test('the country can still change before the first record', async ({ server }) => {

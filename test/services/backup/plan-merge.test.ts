@@ -22,10 +22,18 @@ async function changeGoalOnSecondPhone(server, goalPesos) {
   return phones;
 }
 
+function addTripAtNewFuelPrice(phone) {
+  phone.settings.saveManualFuelPrice('regular', fromPesos(25));
+  addTrip(phone);
+}
+
+function saveNewFixedCost(phone) {
+  phone.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+}
+
 test('a trip at a new fuel price keeps a goal changed on the other phone', async ({ server }) => {
   const { first, second } = await changeGoalOnSecondPhone(server, 2000);
-  first.settings.saveManualFuelPrice('regular', fromPesos(25));
-  addTrip(first);
+  addTripAtNewFuelPrice(first);
   await syncSequentially(first, second);
 
   expect(second.days.getCurrentDay().plan.goalNet).toBe(fromPesos(2000));
@@ -33,7 +41,7 @@ test('a trip at a new fuel price keeps a goal changed on the other phone', async
 
 test('a new fixed cost keeps a goal changed on the other phone', async ({ server }) => {
   const { first, second } = await changeGoalOnSecondPhone(server, 2000);
-  first.plans.saveDrivingCosts({ fixedCost: fromPesos(400), withheldPercent: 0 });
+  saveNewFixedCost(first);
   await syncSequentially(first, second);
 
   expect(second.days.getCurrentDay().plan.goalNet).toBe(fromPesos(2000));
@@ -56,9 +64,13 @@ test('closing a day with blank fields keeps the payout typed on the other phone'
   expect(second.days.getCurrentDay().plan).toMatchObject(actuals);
 });
 
-test('a new goal does not reopen a day closed on the other phone', async ({ server }) => {
+test.for([
+  ['a new goal', (phone) => planDay(phone, 2000)],
+  ['a trip at a new fuel price', addTripAtNewFuelPrice],
+  ['a new fixed cost', saveNewFixedCost],
+])('%s does not reopen a day closed on the other phone', async ([, changePlan], { server }) => {
   const { first, second, actuals } = await closeDayOnSecondPhone(server);
-  planDay(first, 2000);
+  changePlan(first);
   await syncSequentially(first, second);
 
   expect(second.days.getCurrentDay().plan).toMatchObject(actuals);

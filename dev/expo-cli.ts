@@ -1,6 +1,7 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
+import { addCompileHints } from './add-compile-hints';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const OFFLINE_ENVIRONMENT = {
@@ -21,6 +22,7 @@ export async function exportWebBuild(outputDirectory: string): Promise<void> {
   const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]);
   const [exitCode] = await once(expo, 'exit');
   if (exitCode !== 0) throw new Error(`expo export exited with code ${exitCode}.`);
+  await addCompileHints(outputDirectory);
 }
 
 function spawnExpo(args: string[], environment: Record<string, string> = {}): ChildProcess {

@@ -111,7 +111,7 @@ describe('the backup of release 1.0.0', () => {
 
   async function restoreFixture(server: SharedServer) {
     const app = await startRestoredApp(server);
-    await server.ports.backups.pushUnits(server.findAccount().tokens[0], {
+    await server.ports.backups.pushUnits(server.findAccount().sessions[0].token, {
       country: 'MX',
       baseRevision: 0,
       units,

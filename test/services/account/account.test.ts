@@ -21,7 +21,7 @@ test('the session survives a restart', async ({ server }) => {
 
 test('the token is in the secret store and not in the database', async ({ server }) => {
   const { ports } = await startBackedUpApp(server, 1);
-  const [token] = server.findAccount().tokens;
+  const [{ token }] = server.findAccount().sessions;
 
   expect([...ports.secretStore.secrets.values()].join()).toContain(token);
   expect(Buffer.from(ports.database.exportFile()).includes(token)).toBe(false);
@@ -55,7 +55,7 @@ test('signing out revokes the token and keeps the records', async ({ server }) =
   const app = await startBackedUpApp(server, 2);
   await app.account.signOut();
 
-  expect(server.findAccount().tokens).toEqual([]);
+  expect(server.findAccount().sessions).toEqual([]);
   expect(app.ports.secretStore.secrets.size).toBe(0);
   expect(app.days.listRecordedDates()).toHaveLength(2);
 });
@@ -80,7 +80,7 @@ test('a new phone can sign a lost phone out', async ({ server }) => {
 
 test('a revoked token signs the driver out and tells him', async ({ server }) => {
   const app = await startBackedUpApp(server, 1);
-  server.findAccount().tokens = [];
+  server.findAccount().sessions = [];
   await enterForeground(app);
 
   expect(app.ports.secretStore.secrets.size).toBe(0);
@@ -89,7 +89,7 @@ test('a revoked token signs the driver out and tells him', async ({ server }) =>
 
 test('a late refusal of the previous token leaves the new session alone', async ({ server }) => {
   const app = await startBackedUpApp(server, 1);
-  server.findAccount().tokens = [];
+  server.findAccount().sessions = [];
   const releaseReply = holdNextReply(server.ports.billing, 'getStatus');
   await enterForeground(app);
   await signIn(app, server);

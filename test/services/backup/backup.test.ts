@@ -102,7 +102,7 @@ describe('upload', () => {
   test('a server that lost the backup receives every day again', async ({ server }) => {
     const app = await startBackedUpApp(server, 3);
     server.findAccount().backup = { country: null, savedAt: null, revision: 0, units: [] };
-    server.findAccount().sentRevisionsByToken = {};
+    server.findAccount().sessions[0].sentRevision = 0;
     await app.backup.syncBackup();
 
     expect(dumpRecords(await startRestoredApp(server))).toEqual(dumpRecords(app));

@@ -85,7 +85,8 @@ describe('offline', () => {
     const app = await deleteOffline(server);
 
     expect(listStoredData(app)).toEqual(['pendingDeletionToken']);
-    expect([...app.ports.secretStore.secrets.values()]).toEqual(server.findAccount().tokens);
+    const tokens = server.findAccount().sessions.map(({ token }) => token);
+    expect([...app.ports.secretStore.secrets.values()]).toEqual(tokens);
     expect(app.account.isDeletionPending()).toBe(true);
   });
 

@@ -221,7 +221,7 @@ describe('grace', () => {
 
   test('a refused token starts it too', async ({ server }) => {
     const app = await startSubscribedApp(server);
-    server.findAccount().tokens = [];
+    server.findAccount().sessions = [];
     await enterForeground(app);
 
     expect(getState(app)).toBe('grace');

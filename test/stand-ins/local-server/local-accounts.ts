@@ -16,7 +16,7 @@ export function createLocalAccounts(
   function openSession(email: string) {
     const account = state.accountsByEmail[email] ?? createAccount();
     const token = createRandomDigits(40);
-    account.tokens.push(token);
+    account.sessions.push({ token, sentRevision: 0 });
     state.accountsByEmail[email] = account;
     return { token, userId: account.userId, email };
   }
@@ -44,19 +44,19 @@ export function createLocalAccounts(
       }),
 
     signOut: (token) =>
-      handleSessionCall(token, (account) => {
-        account.tokens = account.tokens.filter((other) => other !== token);
+      handleSessionCall(token, (account, session) => {
+        account.sessions = account.sessions.filter((other) => other !== session);
         return succeed({});
       }),
 
     signOutOtherPhones: (token) =>
-      handleSessionCall(token, (account) => {
-        account.tokens = [token];
+      handleSessionCall(token, (account, session) => {
+        account.sessions = [session];
         return succeed({});
       }),
 
     deleteAccount: (token) =>
-      handleSessionCall(token, (_account, email) => {
+      handleSessionCall(token, (_account, _session, email) => {
         delete state.accountsByEmail[email];
         return succeed({});
       }),
@@ -74,8 +74,7 @@ export function createLocalAccounts(
 function createAccount(): LocalAccount {
   return {
     userId: createRandomDigits(20),
-    tokens: [],
-    sentRevisionsByToken: {},
+    sessions: [],
     trialDates: [],
     subscription: {
       productId: PRODUCT_ID,

@@ -8,14 +8,14 @@ export const LOCAL_PAGE_UNIT_COUNT = 10;
 export function createLocalBackups({ clock, handleSessionCall }: LocalContext): Backups {
   return {
     pullPage: (token, afterRevision, country) =>
-      handleSessionCall(token, ({ backup, sentRevisionsByToken }) => {
+      handleSessionCall(token, ({ backup }, session) => {
         if (country && backup.country && country !== backup.country) return fail('backupCountryMismatch');
-        if (afterRevision > (sentRevisionsByToken[token] ?? 0)) return fail('backupRevisionUnknown');
+        if (afterRevision > session.sentRevision) return fail('backupRevisionUnknown');
 
         const changedUnits = backup.units.filter((unit) => unit.revision > afterRevision);
         const pageUnits = changedUnits.slice(0, LOCAL_PAGE_UNIT_COUNT);
         const revision = pageUnits.at(-1)?.revision ?? backup.revision;
-        sentRevisionsByToken[token] = Math.max(sentRevisionsByToken[token] ?? 0, revision);
+        session.sentRevision = Math.max(session.sentRevision, revision);
         return succeed({
           country: backup.country,
           savedAt: backup.savedAt,
@@ -26,9 +26,9 @@ export function createLocalBackups({ clock, handleSessionCall }: LocalContext): 
       }),
 
     pushUnits: (token, { country, baseRevision, units }) =>
-      handleSessionCall(token, ({ backup, sentRevisionsByToken }) => {
+      handleSessionCall(token, ({ backup }, session) => {
         if (backup.country && country !== backup.country) return fail('backupCountryMismatch');
-        if (baseRevision > (sentRevisionsByToken[token] ?? 0)) return fail('backupRevisionUnknown');
+        if (baseRevision > session.sentRevision) return fail('backupRevisionUnknown');
         if (baseRevision < backup.revision) return fail('backupStale');
         if (
           units.some(({ document }) => new TextEncoder().encode(document).length > BACKUP_LIMITS.maxUnitBytes)
@@ -44,7 +44,7 @@ export function createLocalBackups({ clock, handleSessionCall }: LocalContext): 
         backup.country = country;
         backup.revision += units.length;
         backup.savedAt = clock.getEpochMs();
-        sentRevisionsByToken[token] = backup.revision;
+        session.sentRevision = backup.revision;
         return succeed({ revision: backup.revision, savedAt: backup.savedAt });
       }),
   };

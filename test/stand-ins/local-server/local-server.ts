@@ -34,7 +34,8 @@ export function createLocalServer(options: LocalServerOptions) {
     handleSessionCall: (token, handler) =>
       context.handleCall(() => {
         for (const [email, account] of Object.entries(state.accountsByEmail)) {
-          if (account.tokens.includes(token)) return handler(account, email);
+          const session = account.sessions.find((candidate) => candidate.token === token);
+          if (session) return handler(account, session, email);
         }
         return fail('unauthorized');
       }),

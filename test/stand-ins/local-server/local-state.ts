@@ -5,11 +5,15 @@ import type { Result } from '../../../src/domain/result';
 import type { Clock } from '../../../src/ports/clock';
 import type { ServerFailure, ServerResult } from '../../../src/ports/server-result';
 
+export interface LocalSession {
+  token: string;
+  /** The highest backup revision that the session has received. */
+  sentRevision: number;
+}
+
 export interface LocalAccount {
   userId: string;
-  tokens: string[];
-  /** The highest backup revision that each session has received. */
-  sentRevisionsByToken: Record<string, number>;
+  sessions: LocalSession[];
   trialDates: string[];
   subscription: SubscriptionStatus;
   backup: {
@@ -35,7 +39,7 @@ export interface LocalContext {
   handleCall<Value>(handler: () => LocalReply<Value>): ServerResult<Value>;
   handleSessionCall<Value>(
     token: string,
-    handler: (account: LocalAccount, email: string) => LocalReply<Value>,
+    handler: (account: LocalAccount, session: LocalSession, email: string) => LocalReply<Value>,
   ): ServerResult<Value>;
 }
 

@@ -11,13 +11,13 @@ import { DATABASE_LOCATION, openFileStore } from '../phone/phone-storage';
  * so that, as on a phone, a commit's cost does not grow with the file.
  */
 export async function openBrowserDatabase(): Promise<Database> {
-  const { fileKey } = DATABASE_LOCATION;
+  const { fileKey, journalKeyBounds } = DATABASE_LOCATION;
   const fileStore = openFileStore();
   const [sqlJs, savedFile, journal] = await Promise.all([
     initSqlJs({ locateFile: () => sqlJsWasmUrl }),
     get<Uint8Array>(fileKey, fileStore),
     fileStore('readonly', (files) =>
-      promisifyRequest<JournalEntry[]>(files.getAll(IDBKeyRange.bound(0, Infinity))),
+      promisifyRequest<JournalEntry[]>(files.getAll(IDBKeyRange.bound(...journalKeyBounds))),
     ),
   ]);
   const database = createSqlJsDatabase(sqlJs, savedFile);

@@ -6,14 +6,14 @@ import type { Drive } from './open-test-drive';
 /** Runs `sql` on a copy of the database that the phone has saved. */
 export async function queryDatabase({ page }: Drive, sql: string): Promise<Record<string, unknown>[]> {
   const { file, journal } = await page.evaluate(
-    ({ databaseName, storeName, fileKey }) =>
+    ({ databaseName, storeName, fileKey, journalKeyBounds }) =>
       new Promise<{ file?: Uint8Array; journal: JournalEntry[] }>((resolve, reject) => {
         const openRequest = indexedDB.open(databaseName);
         openRequest.onerror = () => reject(openRequest.error);
         openRequest.onsuccess = () => {
           const files = openRequest.result.transaction(storeName).objectStore(storeName);
           const fileRequest = files.get(fileKey);
-          const journalRequest = files.getAll(IDBKeyRange.bound(0, Infinity));
+          const journalRequest = files.getAll(IDBKeyRange.bound(...journalKeyBounds));
           files.transaction.onerror = () => reject(files.transaction.error);
           files.transaction.oncomplete = () =>
             resolve({ file: fileRequest.result, journal: journalRequest.result });
